@@ -1,0 +1,65 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+
+import { DomainError } from '../errors';
+import { createBaseRow, overwriteFields } from '../sync/row';
+import { requireRow, type RowStore } from '../sync/rowStore';
+import { addMs } from '../time/timestamps';
+import { addMember } from './members';
+import { assertAdult } from './roles';
+import type { Household, Invite, InviteStatus, Member } from './types';
+
+export const INVITE_CODE_LENGTH = 8;
+/** Leaves out 0, O, 1, I and L, which people confuse. */
+export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+const REFUSAL_MESSAGES = {
+  expired: 'This invite has expired',
+  used: 'This invite has already been used',
+  revoked: 'This invite has been revoked',
+};
+
+export function getInviteStatus(invite: Invite, now: string): InviteStatus {
+  return invite.status === 'pending' && invite.expires_at <= now ? 'expired' : invite.status;
+}
+
+/** Returns the code in an invite link, or in a message that holds one. */
+export function findInviteCodeInLink(text: string): string | null {
+  return /\/join\/([a-z0-9]{4}-?[a-z0-9]{4})\b/i.exec(text)?.[1]?.toUpperCase() ?? null;
+}
+
+export function createInvite(
+  store: RowStore,
+  actor: Member,
+  fields: Pick<Invite, 'id' | 'code' | 'role'>,
+  now: string,
+): Invite {
+  assertAdult(actor, 'invite people');
+  const invite: Invite = {
+    ...createBaseRow(fields.id, actor.household_id, now),
+    ...fields,
+    created_by: actor.id,
+    expires_at: addMs(now, millisecondsInWeek),
+    status: 'pending',
+  };
+  store.put('invites', invite);
+  return invite;
+}
+
+export function acceptInvite(
+  store: RowStore,
+  inviteId: string,
+  newMember: Pick<Member, 'id' | 'user_id' | 'display_name'>,
+  now: string,
+): Household {
+  const invite = requireRow(store, 'invites', inviteId);
+  const status = getInviteStatus(invite, now);
+  if (status !== 'pending') throw new DomainError(410, `invite_${status}`, REFUSAL_MESSAGES[status]);
+
+  addMember(store, { ...newMember, household_id: invite.household_id, role: invite.role }, now);
+  store.put('invites', overwriteFields(invite, { status: 'used' }, now));
+  return requireRow(store, 'households', invite.household_id);
+}
+
+export function buildInviteLink(serverUrl: string, code: string): string {
+  return `${serverUrl}/join/${code}`;
+}

@@ -1,0 +1,20 @@
+import { assertAllowed } from '../errors';
+import type { Member } from './types';
+
+export function isAdult(member: Pick<Member, 'role'>): boolean {
+  return member.role !== 'child';
+}
+
+/** `action` completes the message, as in "create tasks". */
+export function assertAdult(member: Pick<Member, 'role'>, action: string): void {
+  assertAllowed(isAdult(member), `Role child is not allowed to ${action}`);
+}
+
+export function assertOwner(member: Pick<Member, 'role'>, action: string): void {
+  assertAllowed(member.role === 'owner', `Role ${member.role} is not allowed to ${action}`);
+}
+
+/** The values of `TableRules.getAudience` that include `member`. */
+export function listAudiences(member: Pick<Member, 'id' | 'role'>): string[] {
+  return isAdult(member) ? ['everyone', 'adults', member.id] : ['everyone', member.id];
+}

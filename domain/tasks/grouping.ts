@@ -1,0 +1,50 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { sortBy } from 'es-toolkit';
+
+import { fromWallClock, toWallClock } from '../time/wallClock';
+import { isSnoozed } from './snooze';
+import type { Task } from './types';
+
+export const DATE_GROUPS = ['overdue', 'today', 'week', 'upcoming', 'undated', 'snoozed', 'done'] as const;
+export type DateGroup = (typeof DATE_GROUPS)[number];
+
+const AFTER_EVERY_TIMESTAMP = '9999';
+
+export function sortTasks(tasks: Task[]): Task[] {
+  return sortBy(tasks, [(task) => task.due_at ?? AFTER_EVERY_TIMESTAMP, 'created_at', 'id']);
+}
+
+export function isOverdue(task: Task, now: string): boolean {
+  return task.status !== 'done' && task.due_at !== null && task.due_at < now && !isSnoozed(task, now);
+}
+
+/** Puts each task in exactly one group. A task that was done over a week ago is left out. */
+export function groupTasksByDate(tasks: Task[], now: string, timeZone: string): Record<DateGroup, Task[]> {
+  const today = startOfDay(toWallClock(now, timeZone));
+  const getDayStart = (dayOffset: number) => fromWallClock(addDays(today, dayOffset), timeZone);
+  const [weekAgo, tomorrow, weekEnd] = [getDayStart(-7), getDayStart(1), getDayStart(8)];
+
+  function getDateGroup(task: Task): DateGroup {
+    if (task.status === 'done') return 'done';
+    if (isSnoozed(task, now)) return 'snoozed';
+    if (task.due_at === null) return 'undated';
+    if (isOverdue(task, now)) return 'overdue';
+    if (task.due_at < tomorrow) return 'today';
+    return task.due_at < weekEnd ? 'week' : 'upcoming';
+  }
+
+  const groups: Record<DateGroup, Task[]> = {
+    overdue: [],
+    today: [],
+    week: [],
+    upcoming: [],
+    undated: [],
+    snoozed: [],
+    done: [],
+  };
+  for (const task of tasks) {
+    if (task.status !== 'done' || task.updated_at >= weekAgo) groups[getDateGroup(task)].push(task);
+  }
+  return groups;
+}

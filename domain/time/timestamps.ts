@@ -1,0 +1,13 @@
+// A timestamp is a string in `toISOString` form, so string order is time order.
+
+export function addMs(timestamp: string, durationMs: number): string {
+  return new Date(Date.parse(timestamp) + durationMs).toISOString();
+}
+
+export function pickLater(first: string, second: string): string {
+  return first > second ? first : second;
+}
+
+export function pickEarlier(first: string, second: string): string {
+  return first < second ? first : second;
+}
