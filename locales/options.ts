@@ -1,0 +1,18 @@
+import type { InitOptions } from 'i18next';
+
+import { en } from './en';
+
+export const i18nOptions: InitOptions = {
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would only corrupt them.
+  interpolation: { escapeValue: false },
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}

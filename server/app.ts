@@ -1,0 +1,33 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import { DomainError } from '../domain/errors';
+import { MAX_OPS_REQUEST_BYTES } from '../domain/sync/protocol';
+import { serverAreas } from './areas';
+import type { ServerContext } from './context';
+import { createErrorHandler } from './http/errorHandler';
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('etag', false);
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(express.json({ limit: MAX_OPS_REQUEST_BYTES }));
+
+  for (const area of serverAreas) {
+    if (area.createRouter) app.use(area.createRouter(context));
+  }
+  app.get('/health', async (_request, response) => {
+    await context.pool.query('select');
+    response.json({ status: 'ok' });
+  });
+
+  app.use((request) => {
+    throw new DomainError(404, 'unknown_route', `No route matches this ${request.method} request`);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

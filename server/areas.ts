@@ -1,0 +1,20 @@
+import { authArea } from './auth/area';
+import { billingArea } from './billing/area';
+import { calendarArea } from './calendars/area';
+import type { ServerArea } from './context';
+import { householdArea } from './households/area';
+import { recipeArea } from './recipes/area';
+import { reminderArea } from './reminders/area';
+import { syncArea } from './sync/area';
+import { taskArea } from './tasks/area';
+
+export const serverAreas: ServerArea[] = [
+  syncArea,
+  authArea,
+  householdArea,
+  taskArea,
+  reminderArea,
+  recipeArea,
+  billingArea,
+  calendarArea,
+];

@@ -1,0 +1,71 @@
+import type { Request } from 'express';
+
+import { DomainError } from '../../domain/errors';
+import type { Member } from '../../domain/households/types';
+import type { ChangeLogHead } from '../../domain/sync/cursor';
+import type { ServerContext } from '../context';
+import { prepareStatement } from '../database/preparedStatement';
+import { extendSession, hashToken } from './sessions';
+
+export interface Membership {
+  householdId: string;
+  member: Pick<Member, 'id' | 'role'>;
+  head: ChangeLogHead;
+  /** When the household's next snooze ends, in epoch milliseconds. */
+  nextWakeAtMs: number | null;
+}
+
+export interface Caller {
+  sessionId: string;
+  userId: string;
+  membership: Membership | null;
+}
+
+export type MemberCaller = Omit<Caller, 'membership'> & Membership;
+
+// Also reads the change log, so that a sync with nothing new takes this one round trip.
+const SELECT_CALLER = prepareStatement(`
+  select sessions.id as "sessionId", sessions.user_id as "userId", sessions.expires_at as "expiresAt", (
+    select json_build_object(
+      'householdId', members.household_id,
+      'member', json_build_object('id', members.id, 'role', members.role),
+      'head', json_build_object('epoch', epoch, 'version', version, 'prunedVersion', pruned_version),
+      'nextWakeAtMs', (
+        select extract(epoch from min(snoozed_until)) * 1000 from tasks
+        where tasks.household_id = members.household_id and snoozed_until is not null
+      )
+    )
+    from members join change_logs using (household_id)
+    where members.user_id = sessions.user_id
+    limit 1
+  ) as membership
+  from sessions
+  where token_hash = $1 and expires_at > $2`);
+
+function createUnauthenticatedError(): DomainError {
+  return new DomainError(401, 'unauthenticated', 'The bearer token is missing, expired or revoked');
+}
+
+export function getTokenHash(request: Request): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw createUnauthenticatedError();
+  return hashToken(token);
+}
+
+export async function authenticateUser({ pool, getNow }: ServerContext, request: Request): Promise<Caller> {
+  const now = getNow();
+  const { rows } = await pool.query<Caller & { expiresAt: Date }>({
+    ...SELECT_CALLER,
+    values: [getTokenHash(request), now],
+  });
+  if (!rows[0]) throw createUnauthenticatedError();
+  const { expiresAt, ...caller } = rows[0];
+  await extendSession(pool, caller.sessionId, expiresAt, now);
+  return caller;
+}
+
+export async function authenticateMember(context: ServerContext, request: Request): Promise<MemberCaller> {
+  const { membership, ...caller } = await authenticateUser(context, request);
+  if (!membership) throw new DomainError(403, 'no_household', 'The caller is not a member of a household');
+  return { ...caller, ...membership };
+}

@@ -1,0 +1,35 @@
+import type { Router } from 'express';
+import type { CronItem, TaskList } from 'graphile-worker';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { JobPlanner } from './jobs/jobRequest';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+import type { ChangeNotifier } from './sync/changeNotifier';
+import type { TableColumns } from './sync/tableColumns';
+
+/** What an entry point hands to the server. */
+export interface ServerDependencies {
+  settings: Settings;
+  logger: Logger;
+  mailer: Mailer;
+  /** The current time as an ISO timestamp. */
+  getNow(): string;
+}
+
+/** What routes and jobs run with. */
+export interface ServerContext extends ServerDependencies {
+  pool: Pool;
+  tableColumns: TableColumns;
+  notifier: ChangeNotifier;
+  jobPlanners: JobPlanner[];
+}
+
+/** Everything that one feature adds to the server. */
+export interface ServerArea {
+  createRouter?(context: ServerContext): Router;
+  createJobHandlers?(context: ServerContext): TaskList;
+  cronItems?: CronItem[];
+  planJobs?: JobPlanner;
+}

@@ -1,0 +1,4 @@
+import type { ServerArea } from '../context';
+import { createHouseholdRouter } from './routes';
+
+export const householdArea: ServerArea = { createRouter: createHouseholdRouter };

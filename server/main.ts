@@ -1,0 +1,25 @@
+import { isDatabaseUnavailable } from './database/errors';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { loadSettings } from './settings';
+import { startServer } from './startServer';
+
+async function main(): Promise<void> {
+  const settings = loadSettings(process.env);
+  const logger = createLogger();
+  const server = await startServer({
+    settings,
+    logger,
+    mailer: createSmtpMailer(settings),
+    getNow: () => new Date().toISOString(),
+  });
+  logger.info({ host: settings.HOST, port: server.port }, 'Mudroom server is listening');
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+}
+
+main().catch((error: Error) => {
+  console.error(
+    isDatabaseUnavailable(error) ? `Cannot reach the database at DATABASE_URL: ${error.message}` : error.message,
+  );
+  process.exit(1);
+});

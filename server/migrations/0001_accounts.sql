@@ -1,0 +1,29 @@
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  email text unique,
+  -- For messages that the server sends on its own.
+  language text not null default 'en',
+  created_at timestamptz not null default now()
+);
+
+create table sessions (
+  id uuid primary key default gen_random_uuid(),
+  token_hash text not null unique,
+  user_id uuid not null references users on delete cascade,
+  expires_at timestamptz not null
+);
+create index on sessions (user_id);
+
+create table sign_in_codes (
+  address text primary key,
+  code_hash text not null,
+  attempt_count integer not null default 0,
+  expires_at timestamptz not null
+);
+
+-- The layout that rate-limiter-flexible expects.
+create table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  expire bigint
+);

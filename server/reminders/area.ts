@@ -1,0 +1,3 @@
+import type { ServerArea } from '../context';
+
+export const reminderArea: ServerArea = {};

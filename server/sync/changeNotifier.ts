@@ -1,0 +1,93 @@
+import { EventEmitter } from 'node:events';
+
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { buildConnectionConfig } from '../database/pool';
+
+const CHANNEL = 'household_changes';
+const RECONNECT_DELAY_MS = 500;
+const BROADCAST_DELAY_MS = 5;
+
+/** Tells held `/sync` requests, on this server and the others, that a household has a new version. */
+export class ChangeNotifier {
+  private readonly emitter = new EventEmitter().setMaxListeners(0);
+  private readonly unsentVersions = new Map<string, number>();
+  private client: pg.Client | undefined;
+  private broadcastTimer: NodeJS.Timeout | undefined;
+  private reconnectTimer: NodeJS.Timeout | undefined;
+  isStopped = false;
+
+  constructor(
+    private readonly databaseUrl: string,
+    private readonly logger: Logger,
+  ) {}
+
+  /** Connects and listens. A connection that fails or drops is retried until `stop`. */
+  async connect(): Promise<void> {
+    const client = new pg.Client(buildConnectionConfig(this.databaseUrl));
+    this.client = client;
+    client.on('error', (error) => this.logger.warn({ err: error }, 'Change listener lost its connection'));
+    client.on('notification', ({ payload = '' }) => {
+      const [householdId = '', version] = payload.split(':');
+      this.emitter.emit(householdId, Number(version));
+    });
+    client.once('end', () => {
+      if (!this.isStopped) this.reconnectTimer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
+    });
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+    } catch {
+      await client.end();
+      return;
+    }
+    // Notifications were lost in both directions while there was no connection.
+    this.wakeAllSubscribers();
+    await this.broadcastVersions();
+  }
+
+  /** Returns a function that unsubscribes. */
+  subscribe(householdId: string, onVersion: (version: number) => void): () => void {
+    this.emitter.on(householdId, onVersion);
+    return () => this.emitter.off(householdId, onVersion);
+  }
+
+  /** Call after the commit. NOTIFY inside it would take a database-wide lock and serialize all commits. */
+  publish(householdId: string, version: number): void {
+    this.emitter.emit(householdId, version);
+    this.addUnsentVersion(householdId, version);
+    this.broadcastTimer ??= setTimeout(() => void this.broadcastVersions(), BROADCAST_DELAY_MS);
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearTimeout(this.reconnectTimer);
+    this.wakeAllSubscribers();
+    await this.broadcastVersions();
+    await this.client?.end();
+  }
+
+  private addUnsentVersion(householdId: string, version: number): void {
+    this.unsentVersions.set(householdId, Math.max(version, this.unsentVersions.get(householdId) ?? 0));
+  }
+
+  private wakeAllSubscribers(): void {
+    for (const householdId of this.emitter.eventNames()) this.emitter.emit(householdId, Infinity);
+  }
+
+  private async broadcastVersions(): Promise<void> {
+    clearTimeout(this.broadcastTimer);
+    this.broadcastTimer = undefined;
+    const versions = [...this.unsentVersions];
+    if (versions.length === 0) return;
+    this.unsentVersions.clear();
+    try {
+      const payloads = versions.map(([householdId, version]) => `${householdId}:${version}`);
+      await this.client?.query('select pg_notify($1, payload) from unnest($2::text[]) payload', [CHANNEL, payloads]);
+    } catch {
+      // Sent again after the reconnect.
+      for (const [householdId, version] of versions) this.addUnsentVersion(householdId, version);
+    }
+  }
+}

@@ -1,0 +1,78 @@
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+
+import { parseInput } from '../../domain/errors';
+import { idSchema } from '../../domain/input/schemas';
+import {
+  advancePosition,
+  decodeCursor,
+  encodeCursor,
+  getReloadPosition,
+  type SyncPosition,
+} from '../../domain/sync/cursor';
+import { assertSameHousehold } from '../../domain/sync/opBatch';
+import { MAX_SYNC_WAIT_SECONDS } from '../../domain/sync/protocol';
+import { wakeSnoozedTasks } from '../../domain/tasks/snooze';
+import { authenticateMember, type Membership } from '../auth/authenticate';
+import type { ServerContext } from '../context';
+import { changeHousehold } from './householdTransaction';
+import { readPage, type SyncPage } from './readPage';
+import { waitForChange } from './waitForChange';
+
+const querySchema = z.object({
+  since: z.string().optional(),
+  wait: z.coerce.number('must be a number of seconds').min(0).default(0),
+  household_id: idSchema.optional(),
+});
+
+function createEmptyPage(version: number): SyncPage {
+  return { version, hasMore: false, rowsJson: '{}', removedJson: '{}', appliedJson: '[]' };
+}
+
+function serializePage(
+  page: SyncPage,
+  start: SyncPosition,
+  { head, member }: Membership,
+  isReset: boolean,
+  now: string,
+): string {
+  const cursor = encodeCursor(advancePosition(start, page.version, page.hasMore), head, member);
+  return (
+    `{"cursor":"${cursor}","more":${page.hasMore},"reset":${isReset},"server_time":"${now}","member_id":"${member.id}",` +
+    `"rows":${page.rowsJson},"removed":${page.removedJson},"applied":${page.appliedJson}}`
+  );
+}
+
+/** Serves `GET /sync`. Each pass authenticates again, so a held request never outlives the caller's access. */
+export async function handlePull(context: ServerContext, request: Request, response: Response): Promise<void> {
+  const { since, wait, household_id: namedHouseholdId } = parseInput(querySchema, request.query);
+  const deadlineMs = Date.now() + Math.min(wait, MAX_SYNC_WAIT_SECONDS) * 1000;
+
+  while (!response.closed) {
+    const caller = await authenticateMember(context, request);
+    const { householdId, member, head, nextWakeAtMs } = caller;
+    assertSameHousehold(namedHouseholdId, householdId);
+
+    const msUntilWake = (nextWakeAtMs ?? Infinity) - Date.parse(context.getNow());
+    if (msUntilWake <= 0) {
+      await changeHousehold(context, householdId, wakeSnoozedTasks);
+      continue;
+    }
+
+    const position = since ? decodeCursor(since, head, member) : null;
+    const isUpToDate = position?.rowVersion === head.version;
+    const msUntilDeadline = deadlineMs - Date.now();
+    if (isUpToDate && msUntilDeadline > 0 && !context.notifier.isStopped) {
+      await waitForChange(context, caller, Math.min(msUntilDeadline, msUntilWake), response);
+      continue;
+    }
+
+    const start = position ?? getReloadPosition(head);
+    const page = isUpToDate ? createEmptyPage(head.version) : await readPage(context, caller, start);
+    if (page) {
+      const isReset = Boolean(since) && position === null;
+      response.type('json').end(serializePage(page, start, caller, isReset, context.getNow()));
+      return;
+    }
+  }
+}

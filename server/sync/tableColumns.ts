@@ -1,0 +1,41 @@
+import { TABLE_NAMES, type TableName } from '../../domain/sync/tables';
+import type { Database } from '../database/pool';
+
+interface ColumnLists {
+  /** Every column, quoted. */
+  names: string[];
+  /** A select list that yields the row as the domain types describe it. */
+  selectList: string;
+}
+
+export type TableColumns = Record<TableName, ColumnLists>;
+
+interface Column {
+  table: string;
+  name: string;
+  isTimestamp: boolean;
+}
+
+function buildSelectExpression({ name, isTimestamp }: Column): string {
+  return isTimestamp ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${name}` : name;
+}
+
+/** Reads the synced tables' columns from the catalog, so that a migration is their only declaration. */
+export async function loadTableColumns(database: Database): Promise<TableColumns> {
+  const { rows } = await database.query<Column>(
+    `select table_name as table, quote_ident(attname) as name, atttypid = 'timestamptz'::regtype as "isTimestamp"
+     from unnest($1::text[]) as table_name
+     join pg_attribute on attrelid = table_name::regclass and attnum > 0 and not attisdropped
+     order by attnum`,
+    [TABLE_NAMES],
+  );
+  const entries = TABLE_NAMES.map((table): [TableName, ColumnLists] => {
+    const columns = rows.filter((column) => column.table === table);
+    const syncedColumns = columns.filter(({ name }) => !name.startsWith('sync_'));
+    return [
+      table,
+      { names: columns.map(({ name }) => name), selectList: syncedColumns.map(buildSelectExpression).join(', ') },
+    ];
+  });
+  return Object.fromEntries(entries) as TableColumns;
+}

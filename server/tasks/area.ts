@@ -1,0 +1,4 @@
+import type { ServerArea } from '../context';
+import { createTaskRouter } from './routes';
+
+export const taskArea: ServerArea = { createRouter: createTaskRouter };
