@@ -1,0 +1,14 @@
+import type { Day } from 'date-fns';
+import { getCalendars } from 'expo-localization';
+
+import type { DatePreferences } from '../format/dates';
+
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
+}
+
+export function getDeviceDatePreferences(): DatePreferences {
+  const { uses24hourClock, firstWeekday } = getCalendars()[0];
+  // expo-localization numbers Sunday as 1.
+  return { uses24HourClock: uses24hourClock ?? false, weekStartsOn: ((firstWeekday ?? 1) - 1) as Day };
+}

@@ -1,0 +1,18 @@
+import { setISODay } from 'date-fns/setISODay';
+import { t } from 'i18next';
+
+import { parseRecurrenceRule, WEEKDAYS, type Weekday } from '../../domain/tasks/recurrenceRule';
+import { formatWithPattern } from './dates';
+
+export function formatWeekday(weekday: Weekday, length: 'short' | 'long' = 'short'): string {
+  return formatWithPattern(setISODay(new Date(), WEEKDAYS.indexOf(weekday) + 1), length === 'short' ? 'ccc' : 'cccc');
+}
+
+/** "Every 2 weeks on Mon, Thu". Null when there is no rule. */
+export function describeRecurrence(ruleText: string | null): string | null {
+  const rule = ruleText === null ? null : parseRecurrenceRule(ruleText);
+  if (!rule) return null;
+  const period = t(`common.repeat.every.${rule.frequency}`, { count: rule.interval });
+  if (rule.weekdays.length === 0) return period;
+  return t('common.repeat.onDays', { period, days: rule.weekdays.map((weekday) => formatWeekday(weekday)).join(', ') });
+}

@@ -1,0 +1,102 @@
+import { Mutex } from 'async-mutex';
+import { millisecondsInDay } from 'date-fns/constants';
+import { isEqual, sortBy, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { planReminders } from '../../domain/reminders/planReminders';
+import { addMs } from '../../domain/time/timestamps';
+import { parseStoredJson, type KeyValueStorage } from '../storage';
+import type { TableSnapshot } from '../sync/tableSnapshot';
+import type { LocalNotification, Notifications } from './notifications';
+import { buildReminderNotification, REMINDER_ID_PREFIX } from './reminderNotification';
+
+interface ReminderSchedulerOptions {
+  notifications: Notifications;
+  storage: KeyValueStorage;
+  keyPrefix: string;
+  memberId: string;
+  getRows(): TableSnapshot;
+  getNow(): string;
+}
+
+/** The reminders that have been given to the system, so that none rings twice. */
+const issuedSchema = z.array(z.object({ id: z.string(), at: z.string() }));
+
+// Reminders that rang and then left the plan are remembered, because Undo can bring their task back.
+const MAX_RUNG_HISTORY_COUNT = 200;
+
+/** Makes the phone's local notifications match the signed-in member's own tasks. */
+export class ReminderScheduler {
+  private readonly mutex = new Mutex();
+  private readonly storageKey: string;
+  private isClosed = false;
+
+  constructor(private readonly options: ReminderSchedulerOptions) {
+    this.storageKey = `${options.keyPrefix}reminders`;
+  }
+
+  reconcile(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { notifications, memberId, getRows, getNow } = this.options;
+      const rows = getRows();
+      const member = rows.get('members', memberId);
+      const household = member && rows.get('households', member.household_id);
+      if (this.isClosed || !member || !household) return;
+
+      const permission = await notifications.getPermission();
+      if (member.push_enabled && permission === 'undetermined') return;
+      const canRing = member.push_enabled && permission === 'granted';
+      const now = getNow();
+      const plan = planReminders(rows.getTable('tasks').values(), memberId, household.time_zone, now);
+      const past = plan.past.map((reminder) => buildReminderNotification(reminder, now));
+      const upcoming = canRing ? plan.upcoming.map((reminder) => buildReminderNotification(reminder, now)) : [];
+
+      // A past reminder can still be scheduled, because Android may deliver an alarm late.
+      await this.replaceScheduled(upcoming, canRing ? past : []);
+      const late = await this.recordIssued(past, upcoming, now);
+      for (const notification of canRing ? late : []) await notifications.schedule(notification);
+    });
+  }
+
+  /** Cancels every reminder, and schedules no more. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.mutex.runExclusive(() => this.replaceScheduled([], []));
+  }
+
+  private async replaceScheduled(upcoming: LocalNotification[], retained: LocalNotification[]): Promise<void> {
+    const { notifications } = this.options;
+    const expectedIds = new Set([...upcoming, ...retained].map(({ id }) => id));
+    const scheduled = new Map(
+      (await notifications.listScheduled()).map((notification) => [notification.id, notification]),
+    );
+    for (const id of scheduled.keys()) {
+      if (id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.has(id)) await notifications.cancel(id);
+    }
+    for (const notification of upcoming) {
+      if (!isEqual(scheduled.get(notification.id), notification)) await notifications.schedule(notification);
+    }
+  }
+
+  /** Returns the past reminders that this phone had not learned of in time. */
+  private async recordIssued(
+    past: LocalNotification[],
+    upcoming: LocalNotification[],
+    now: string,
+  ): Promise<LocalNotification[]> {
+    const storedText = await this.options.storage.getItem(this.storageKey);
+    const stored = parseStoredJson(issuedSchema, storedText);
+    // A phone that has just signed in does not ring for the whole backlog.
+    const previous = stored ?? past.filter(({ at }) => at < addMs(now, -millisecondsInDay));
+    const rungHistory = sortBy(
+      previous.filter(({ at }) => at <= now),
+      ['at'],
+    ).slice(-MAX_RUNG_HISTORY_COUNT);
+    const issued = uniqBy([...rungHistory, ...past, ...upcoming], ({ id }) => id).map(({ id, at }) => ({ id, at }));
+
+    const issuedText = JSON.stringify(issued);
+    if (issuedText !== storedText) await this.options.storage.setItem(this.storageKey, issuedText);
+    const previousIds = new Set(previous.map(({ id }) => id));
+    return past.filter(({ id }) => !previousIds.has(id));
+  }
+}

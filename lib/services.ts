@@ -1,0 +1,35 @@
+import type { ComponentType } from 'react';
+
+import type { Notifications } from './reminders/notifications';
+import type { PushGateway } from './reminders/pushGateway';
+import type { KeyValueStorage } from './storage';
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: Date;
+  /** Only the part that `mode` names is meaningful. */
+  onChange(value: Date): void;
+}
+
+/** Everything outside the app's own code. An entry point hands it to `App`. */
+export interface Services {
+  apiUrl: string;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  createId(): string;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  /** Calls `listener` when a retry is worthwhile. It is a hint only. Returns a function that unsubscribes. */
+  subscribeToConnectivity(listener: () => void): () => void;
+  notifications: Notifications;
+  pushGateway?: PushGateway;
+  shareText(text: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}

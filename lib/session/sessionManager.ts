@@ -1,0 +1,154 @@
+import { Mutex } from 'async-mutex';
+import { isEqual } from 'es-toolkit';
+
+import { accountSchema, type Account, type SignInResponse } from '../../domain/accounts/schemas';
+import type { DomainError } from '../../domain/errors';
+import { ApiClient } from '../api/apiClient';
+import { Observable } from '../observable';
+import { reportError } from '../reportError';
+import type { Services } from '../services';
+import { listKeys, parseStoredJson, removeKeys } from '../storage';
+import { getQueueKeyPrefix } from '../sync/opQueue';
+import { HouseholdSession } from './householdSession';
+
+export interface SignedInState {
+  status: 'signedIn';
+  account: Account;
+  api: ApiClient;
+  household: HouseholdSession | null;
+}
+
+export type SessionState = { status: 'loading' | 'storageError' | 'signedOut' } | SignedInState;
+
+const ACCOUNT_KEY = 'account';
+
+/** Who is signed in on this phone, and which household is open. */
+export class SessionManager {
+  readonly state = new Observable<SessionState>({ status: 'loading' });
+  /** For the requests that need no token. */
+  readonly publicApi: ApiClient;
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly services: Services) {
+    this.publicApi = new ApiClient({ baseUrl: services.apiUrl, fetch: services.fetch });
+  }
+
+  /** Opens the stored session without touching the network. Does nothing once that has succeeded. */
+  restore(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { storage, tokenStore } = this.services;
+      if (!['loading', 'storageError'].includes(this.state.getValue().status)) return;
+      try {
+        const account = parseStoredJson(accountSchema, await storage.getItem(ACCOUNT_KEY));
+        // The iOS keychain outlives an uninstall, so a token with no stored account is a leftover.
+        if (!account) await tokenStore.clear();
+        const token = account && (await tokenStore.read());
+        if (account && token) await this.openAccount(account, this.createAuthorizedApi(token));
+        else this.state.setValue({ status: 'signedOut' });
+      } catch (error) {
+        reportError(error);
+        this.state.setValue({ status: 'storageError' });
+      }
+    });
+  }
+
+  signIn({ token, account }: SignInResponse): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.services.storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+      await this.services.tokenStore.write(token);
+      await this.openAccount(account, this.createAuthorizedApi(token));
+    });
+  }
+
+  /** Asks the server which household the user is in. One that they have left is erased from the phone. */
+  async refreshAccount(): Promise<void> {
+    const api = this.getSignedInState()?.api;
+    if (!api) return;
+    const account = await api.request<Account>('GET', '/me', { replySchema: accountSchema });
+    await this.mutex.runExclusive(async () => {
+      const current = this.getSignedInState();
+      if (current?.api !== api || isEqual(account, current.account)) return;
+      await this.services.storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+      if (isEqual(account.membership, current.account.membership)) {
+        this.state.setValue({ ...current, account });
+      } else {
+        await this.eraseHousehold(current.household, { keepQueue: false });
+        await this.openAccount(account, api);
+      }
+    });
+  }
+
+  /** Works offline. Unsent edits stay stored, and go out when the same user signs in again. */
+  async signOut(): Promise<void> {
+    const api = this.getSignedInState()?.api;
+    if (!api) return;
+    await this.closeAccount(api);
+    api.request('POST', '/auth/sign-out').catch(reportError);
+  }
+
+  getSignedInState(): SignedInState | undefined {
+    const state = this.state.getValue();
+    return state.status === 'signedIn' ? state : undefined;
+  }
+
+  private createAuthorizedApi(token: string): ApiClient {
+    const handleError = ({ code }: DomainError) => {
+      if (code === 'unauthenticated') this.closeAccount(api).catch(reportError);
+      if (code === 'no_household' || code === 'household_mismatch') this.refreshAccount().catch(reportError);
+    };
+    const api = new ApiClient({
+      baseUrl: this.services.apiUrl,
+      fetch: this.services.fetch,
+      token,
+      onError: handleError,
+    });
+    return api;
+  }
+
+  private async openAccount(account: Account, api: ApiClient): Promise<void> {
+    const household =
+      account.membership &&
+      (await HouseholdSession.open({
+        services: this.services,
+        api,
+        userId: account.user_id,
+        householdId: account.membership.household_id,
+        memberId: account.membership.member_id,
+        onMemberChange: () => void this.refreshAccount().catch(reportError),
+      }));
+    this.state.setValue({ status: 'signedIn', account, api, household });
+  }
+
+  private closeAccount(api: ApiClient): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const current = this.getSignedInState();
+      // A late 401 for an earlier session must not end this one.
+      if (current?.api !== api) return;
+      await this.services.tokenStore.clear();
+      this.state.setValue({ status: 'signedOut' });
+      await this.eraseHousehold(current.household, { keepQueue: true });
+      await this.services.storage.removeItem(ACCOUNT_KEY);
+    });
+  }
+
+  private async eraseHousehold(
+    household: HouseholdSession | null,
+    { keepQueue }: { keepQueue: boolean },
+  ): Promise<void> {
+    if (!household) return;
+    await household.close();
+    const { storage } = this.services;
+    const keys = await listKeys(storage, household.keyPrefix);
+    const queueKeyPrefix = getQueueKeyPrefix(household.keyPrefix);
+    await removeKeys(storage, keepQueue ? keys.filter((key) => !key.startsWith(queueKeyPrefix)) : keys);
+  }
+}
+
+const managersByServices = new WeakMap<Services, SessionManager>();
+
+/** The screens and the background task share one manager, so that the queue has a single writer. */
+export function getSessionManager(services: Services): SessionManager {
+  const manager = managersByServices.get(services) ?? new SessionManager(services);
+  managersByServices.set(services, manager);
+  return manager;
+}
