@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, type Colors } from '../constants/theme';
+import { useStyles } from '../contexts/ThemeContext';
+import { Icon } from './Icon';
+
+/** The drawing alone. The Touchable around it carries the checkbox role and state. */
+export function CheckCircle({ isChecked, size = 26 }: { isChecked: boolean; size?: number }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.circle, isChecked && styles.checked, { width: size, height: size }]}>
+      {isChecked && <Icon name="checkmark" size={size - 8} color="onBrand" />}
+    </View>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    circle: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 2,
+      borderRadius: radii.round,
+      borderColor: colors.accent,
+    },
+    checked: { borderColor: colors.success, backgroundColor: colors.success },
+  });
+}

@@ -1,0 +1,50 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+
+import { radii, spacing, type Colors } from '../constants/theme';
+import { useStyles, useTheme } from '../contexts/ThemeContext';
+import { Field, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  inputStyle?: StyleProp<TextStyle>;
+}
+
+export function TextField({ label, isLabelHidden, hint, error, style, inputStyle, ...inputProps }: TextFieldProps) {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        placeholderTextColor={colors.secondaryText}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          inputProps.readOnly && styles.readOnly,
+          Boolean(error) && styles.invalid,
+          inputStyle,
+        ]}
+      />
+    </Field>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    input: {
+      minHeight: 48,
+      padding: spacing.md,
+      borderWidth: 1,
+      borderRadius: radii.field,
+      borderColor: colors.outline,
+      backgroundColor: colors.fieldFill,
+      color: colors.text,
+      fontSize: 16,
+    },
+    multiline: { minHeight: 84, textAlignVertical: 'top' },
+    readOnly: { backgroundColor: colors.card, borderColor: colors.border },
+    invalid: { borderColor: colors.danger },
+  });
+}
