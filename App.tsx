@@ -1,0 +1,44 @@
+import './i18n';
+
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { lightColors } from './constants/theme';
+import { ServicesContext } from './contexts/ServicesContext';
+import { ThemeProvider } from './contexts/ThemeContext';
+import { reportError } from './lib/reportError';
+import type { Services } from './lib/services';
+import { SessionGate } from './navigation/SessionGate';
+import { ProblemScreen } from './screens/frame/ProblemScreen';
+
+function AppCrash({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
+  return <ProblemScreen message={t('common.problem.crash')} onRetry={resetErrorBoundary} />;
+}
+
+export default function App({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>
+            <ServicesContext value={services}>
+              <StatusBar style="light" />
+              <ErrorBoundary FallbackComponent={AppCrash} onError={reportError}>
+                <SessionGate />
+              </ErrorBoundary>
+            </ServicesContext>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+// The splash screen's color, which shows while the stored session loads.
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: lightColors.brand } });

@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.mudroom.household';
+const BRAND_COLOR = '#7c3aed';
+
+const config: ExpoConfig = {
+  name: 'Mudroom',
+  slug: 'mudroom',
+  scheme: 'mudroom',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // A restored backup would bring back another installation's queue and cache.
+    allowBackup: false,
+    // Without an exact alarm, Android 12 and later may deliver a reminder an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    'expo-background-task',
+    ['expo-notifications', { color: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { backgroundColor: BRAND_COLOR }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Mudroom uses the camera to scan the barcodes of your loyalty cards.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Mudroom shows the calendars that you choose to share with your household.',
+        remindersPermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

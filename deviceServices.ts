@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { Share } from 'react-native';
+
+import { NativeDateTimeInput } from './components/NativeDateTimeInput';
+import { subscribeToConnectivity } from './lib/device/connectivity';
+import { deviceNotifications } from './lib/device/notifications';
+import { secureTokenStore } from './lib/device/tokenStore';
+import type { Services } from './lib/services';
+
+/** The real adapters for a phone. */
+export function createDeviceServices(): Services {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the server address when the app is built');
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    fetch: (url, init) => fetch(url, init),
+    createId: randomUUID,
+    storage: AsyncStorage,
+    tokenStore: secureTokenStore,
+    subscribeToConnectivity,
+    notifications: deviceNotifications,
+    shareText: async (message) => void (await Share.share({ message })),
+    openSystemSettings: openSettings,
+    DateTimeInput: NativeDateTimeInput,
+  };
+}

@@ -1,0 +1,36 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHouseholdSession } from '../contexts/HouseholdContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { DomainError } from '../domain/errors';
+import type { OpDraft } from '../domain/sync/protocol';
+import { describeError } from '../lib/format/errors';
+
+/** With `undoMessage`, a toast shows it and offers Undo. Resolves false, after showing why, if nothing was stored. */
+export type Commit = (drafts: OpDraft[], undoMessage?: string) => Promise<boolean>;
+
+/** How screens change synced rows. One call is one user action, online or not. */
+export function useCommit(): Commit {
+  const session = useHouseholdSession();
+  const showToast = useShowToast();
+  const { t } = useTranslation();
+
+  return useCallback(
+    async function commit(drafts: OpDraft[], undoMessage?: string): Promise<boolean> {
+      try {
+        const { undoDrafts } = await session.commit(drafts);
+        if (undoMessage)
+          showToast({
+            message: undoMessage,
+            action: { label: t('common.undo'), onPress: () => void commit(undoDrafts) },
+          });
+        return true;
+      } catch (error) {
+        showToast({ message: error instanceof DomainError ? describeError(error) : t('errors.storage_failed') });
+        return false;
+      }
+    },
+    [session, showToast, t],
+  );
+}

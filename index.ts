@@ -1,0 +1,13 @@
+import './lib/device/intlPolyfills';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import App from './App';
+import { createDeviceServices } from './deviceServices';
+import { registerBackgroundSync } from './lib/device/backgroundSync';
+
+const services = createDeviceServices();
+
+registerBackgroundSync(services);
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import CalendarScreen from '../screens/calendar/CalendarScreen';
+import { ScreenBoundary } from '../screens/frame/ScreenBoundary';
+import HomeScreen from '../screens/home/HomeScreen';
+import MaintenanceScreen from '../screens/maintenance/MaintenanceScreen';
+import TaskHistoryScreen from '../screens/maintenance/TaskHistoryScreen';
+import InviteScreen from '../screens/members/InviteScreen';
+import MembersScreen from '../screens/members/MembersScreen';
+import MoreScreen from '../screens/more/MoreScreen';
+import NotificationSettingsScreen from '../screens/notifications/NotificationSettingsScreen';
+import RecipesScreen from '../screens/recipes/RecipesScreen';
+import ShoppingScreen from '../screens/shopping/ShoppingScreen';
+import SnoozeScreen from '../screens/tasks/SnoozeScreen';
+import TaskEditorScreen from '../screens/tasks/TaskEditorScreen';
+import TasksScreen from '../screens/tasks/TasksScreen';
+import { PAGE_OPTIONS, SHEET_OPTIONS } from './screenOptions';
+import { TabBar } from './TabBar';
+
+function renderScreenLayout({ children }: { children: ReactElement }) {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
+}
+
+const tabNavigator = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screenLayout: renderScreenLayout,
+  screens: {
+    Home: HomeScreen,
+    Tasks: TasksScreen,
+    Calendar: CalendarScreen,
+    Shopping: ShoppingScreen,
+    Recipes: RecipesScreen,
+    More: MoreScreen,
+  },
+});
+
+/** Every route. A route's parameters are typed by its screen's `StaticScreenProps`. */
+export const rootStack = createStackNavigator({
+  screenOptions: PAGE_OPTIONS,
+  screenLayout: renderScreenLayout,
+  screens: {
+    Tabs: tabNavigator,
+    Maintenance: MaintenanceScreen,
+    Members: MembersScreen,
+    NotificationSettings: NotificationSettingsScreen,
+    TaskHistory: TaskHistoryScreen,
+  },
+  groups: {
+    Sheets: {
+      screenOptions: SHEET_OPTIONS,
+      screens: {
+        Invite: InviteScreen,
+        Snooze: SnoozeScreen,
+        TaskEditor: TaskEditorScreen,
+      },
+    },
+  },
+});
+
+type RootStack = typeof rootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's way to type useNavigation
+  interface RootNavigator extends RootStack {}
+}

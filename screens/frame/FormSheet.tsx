@@ -1,0 +1,101 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { layout } from '../../constants/layout';
+import { useConfirm } from '../../contexts/DialogContext';
+
+/** Resolves true when the sheet should close. */
+type FormAction = () => Promise<boolean>;
+
+interface FormSheetProps {
+  title: string;
+  /** While true, closing the sheet by any means asks first. */
+  isDirty: boolean;
+  onSave: FormAction;
+  onDelete?: FormAction;
+  saveLabel?: string;
+}
+
+/** A sheet route with Cancel, Delete and Save. It runs one action at a time, so a double tap saves once. */
+export function FormSheet({
+  title,
+  isDirty,
+  onSave,
+  onDelete,
+  saveLabel,
+  children,
+}: PropsWithChildren<FormSheetProps>) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { t } = useTranslation();
+  const [phase, setPhase] = useState<'editing' | 'saving' | 'finished'>('editing');
+  const isActionRunning = useRef(false);
+
+  usePreventRemove(isDirty && phase !== 'finished', async ({ data }) => {
+    const shouldDiscard = await confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+    if (shouldDiscard) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (phase === 'finished') navigation.goBack();
+  }, [phase, navigation]);
+
+  async function runAction(action: FormAction) {
+    if (isActionRunning.current) return;
+    isActionRunning.current = true;
+    if (action === onSave) setPhase('saving');
+    let isFinished = false;
+    try {
+      isFinished = await action();
+    } finally {
+      isActionRunning.current = isFinished;
+      setPhase(isFinished ? 'finished' : 'editing');
+    }
+  }
+
+  const footer = (
+    <View style={layout.wrappingRow}>
+      <Button
+        variant="outlined"
+        label={t('common.cancel')}
+        onPress={navigation.goBack}
+        style={styles.secondaryButton}
+      />
+      {onDelete && (
+        <Button
+          variant="danger"
+          label={t('common.delete')}
+          onPress={() => void runAction(onDelete)}
+          style={styles.secondaryButton}
+        />
+      )}
+      <Button
+        label={saveLabel ?? t('common.save')}
+        isBusy={phase === 'saving'}
+        onPress={() => void runAction(onSave)}
+        style={styles.saveButton}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet title={title} onClose={navigation.goBack} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 4, maxWidth: '100%' },
+});

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../constants/layout';
+import { spacing } from '../../constants/theme';
+import { useHouseholdSession } from '../../contexts/HouseholdContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useObservable } from '../../hooks/useObservable';
+
+// An edit that is confirmed sooner than this never flashes the banner.
+const PENDING_DELAY_MS = 700;
+
+/** Shows while the server is out of reach, and until the queue is empty. */
+export function SyncBanner() {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { client } = useHouseholdSession();
+  const connection = useObservable(client.connection);
+  const pendingCount = useObservable(client.replica.pendingCount);
+  const hasPendingOps = pendingCount > 0;
+  const [isSendingSlow, setIsSendingSlow] = useState(false);
+
+  useEffect(() => {
+    if (!hasPendingOps) return;
+    const timer = setTimeout(() => setIsSendingSlow(true), PENDING_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSendingSlow(false);
+    };
+  }, [hasPendingOps]);
+
+  const isOnline = connection === 'online';
+  if (isOnline && !(hasPendingOps && isSendingSlow)) return null;
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: isOnline ? colors.toastFill : colors.danger }]}>
+      <Icon name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'} size={18} color="onBrand" />
+      <AppText variant="label" color="onBrand" style={layout.fill}>
+        {t(`common.sync.${connection}`)}
+      </AppText>
+      {hasPendingOps && (
+        <AppText variant="label" color="onBrand">
+          {t('common.sync.pending', { count: pendingCount })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { ...layout.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScrollBody } from '../../components/ScrollBody';
+import { Screen } from '../frame/Screen';
+import { HomeHero } from './HomeHero';
+import { MyDay } from './MyDay';
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen emoji="🏠" title={t('home.title')}>
+      <ScrollBody>
+        <HomeHero />
+        <MyDay />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SectionBand } from '../../components/SectionBand';
+import { layout } from '../../constants/layout';
+import { useCurrentMember } from '../../hooks/useHousehold';
+import { useNow } from '../../hooks/useNow';
+import { useTasks } from '../../hooks/useTasks';
+import { TaskCard } from '../tasks/TaskCard';
+import { buildDateSections } from '../tasks/taskSections';
+
+const MAX_SHOWN_TASK_COUNT = 4;
+
+/** The signed-in member's overdue tasks, and those due today. */
+export function MyDay() {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { id: memberId } = useCurrentMember();
+  const tasks = useTasks();
+  const now = useNow();
+  const sections = useMemo(
+    () =>
+      buildDateSections(
+        tasks.filter((task) => task.assignee_id === memberId),
+        now,
+        t,
+        ['overdue', 'today'],
+      ),
+    [tasks, memberId, now, t],
+  );
+  const openTasks = () => navigation.navigate('Tabs', { screen: 'Tasks' });
+
+  if (sections.length === 0) {
+    return (
+      <ListGroup>
+        <ListRow emoji="🌿" title={t('home.nothingToday')} subtitle={t('home.seeAllTasks')} onPress={openTasks} />
+      </ListGroup>
+    );
+  }
+  return sections.map(({ key, tasks: sectionTasks, ...band }) => (
+    <View key={key} style={layout.column}>
+      <SectionBand {...band} count={sectionTasks.length} />
+      {sectionTasks.slice(0, MAX_SHOWN_TASK_COUNT).map((task) => (
+        <TaskCard key={task.id} task={task} now={now} />
+      ))}
+      {sectionTasks.length > MAX_SHOWN_TASK_COUNT && (
+        <Button
+          variant="link"
+          label={t('home.moreTasks', { count: sectionTasks.length - MAX_SHOWN_TASK_COUNT })}
+          onPress={openTasks}
+        />
+      )}
+    </View>
+  ));
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { layout } from '../../constants/layout';
+import { spacing } from '../../constants/theme';
+import { isAdult } from '../../domain/households/roles';
+import { useCurrentMember } from '../../hooks/useHousehold';
+import { useNow } from '../../hooks/useNow';
+import { useRows } from '../../hooks/useRows';
+import { useTasks } from '../../hooks/useTasks';
+import { Screen } from '../frame/Screen';
+import { MaintenanceSummary } from './MaintenanceSummary';
+
+export default function MaintenanceScreen() {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const canAdd = isAdult(useCurrentMember());
+  const tasks = useTasks();
+  const completions = useRows('task_completions');
+  const now = useNow();
+
+  const jobs = useMemo(() => {
+    const latestByTask = new Map(
+      completions.filter((row) => row.is_latest).map((row) => [row.task_id, row.completed_at]),
+    );
+    return tasks.filter((task) => task.is_maintenance).map((task) => ({ task, lastDoneAt: latestByTask.get(task.id) }));
+  }, [tasks, completions]);
+
+  const openNewJob = () => navigation.navigate('TaskEditor', { isMaintenance: true });
+
+  return (
+    <Screen
+      emoji="🔧"
+      title={t('maintenance.title')}
+      action={canAdd && <IconButton isFilled icon="add" label={t('maintenance.new')} onPress={openNewJob} />}
+    >
+      <FlashList
+        data={jobs}
+        keyExtractor={({ task }) => task.id}
+        renderItem={({ item }) => (
+          <Touchable onPress={() => navigation.navigate('TaskHistory', { taskId: item.task.id })} style={styles.job}>
+            <MaintenanceSummary {...item} now={now} />
+          </Touchable>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            emoji="🏡"
+            title={t('maintenance.empty.title')}
+            message={t('maintenance.empty.message')}
+            action={canAdd ? { label: t('maintenance.empty.action'), onPress: openNewJob } : undefined}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={layout.listContent}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ job: { marginTop: spacing.sm } });

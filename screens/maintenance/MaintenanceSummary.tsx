@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Emoji } from '../../components/Emoji';
+import { layout } from '../../constants/layout';
+import { radii, spacing, type Colors } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+import { isOverdue } from '../../domain/tasks/grouping';
+import type { Task } from '../../domain/tasks/types';
+import { useMemberProfile } from '../../hooks/useHousehold';
+import { formatDay } from '../../lib/format/dates';
+import { describeRecurrence } from '../../lib/format/recurrence';
+import { describeCategory } from './categories';
+
+interface MaintenanceSummaryProps {
+  task: Task;
+  lastDoneAt: string | undefined;
+  now: string;
+}
+
+export function MaintenanceSummary({ task, lastDoneAt, now }: MaintenanceSummaryProps) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const assignee = useMemberProfile(task.assignee_id);
+  const category = describeCategory(task.category, t);
+  const nextDueAt = task.status === 'done' ? null : task.due_at;
+  const isLate = isOverdue(task, now);
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Emoji symbol={category.emoji} size={26} />
+        <View style={layout.fill}>
+          <AppText variant="rowTitle">{task.title}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {[category.label, describeRecurrence(task.recurrence_rule), assignee.display_name]
+              .filter(Boolean)
+              .join(' · ')}
+          </AppText>
+        </View>
+        <Avatar member={assignee} />
+      </View>
+      <View style={styles.dates}>
+        <View style={styles.date}>
+          <AppText variant="tag" color="secondaryText">
+            {t('maintenance.lastDone')}
+          </AppText>
+          <AppText variant="label">{lastDoneAt ? formatDay(lastDoneAt, now) : t('maintenance.neverDone')}</AppText>
+        </View>
+        <View style={[styles.date, isLate && styles.lateDate]}>
+          <AppText variant="tag" color={isLate ? 'warningText' : 'secondaryText'}>
+            {t(isLate ? 'tasks.groups.overdue' : 'maintenance.nextDue')}
+          </AppText>
+          <AppText variant="label">{nextDueAt ? formatDay(nextDueAt, now) : t('maintenance.notScheduled')}</AppText>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    heading: { ...layout.row, gap: spacing.md },
+    dates: { flexDirection: 'row', gap: spacing.sm },
+    date: {
+      flex: 1,
+      gap: 2,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.field,
+      backgroundColor: colors.panelFill,
+    },
+    lateDate: { backgroundColor: colors.warningFill },
+  });
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Screen } from '../frame/Screen';
+import { SignOutRow } from './SignOutRow';
+
+export default function MoreScreen() {
+  const { navigate } = useNavigation();
+  const { t } = useTranslation();
+  return (
+    <Screen emoji="⚙️" title={t('more.title')}>
+      <ScrollBody>
+        <ListGroup title={t('more.household')}>
+          <ListRow emoji="👥" title={t('members.title')} onPress={() => navigate('Members')} />
+          <ListRow emoji="🔧" title={t('maintenance.title')} onPress={() => navigate('Maintenance')} />
+        </ListGroup>
+        <ListGroup title={t('more.settings')}>
+          <ListRow emoji="🔔" title={t('reminders.settings.title')} onPress={() => navigate('NotificationSettings')} />
+        </ListGroup>
+        <ListGroup title={t('more.account')}>
+          <SignOutRow />
+        </ListGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
