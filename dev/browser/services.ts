@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '../../lib/services';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { createBrowserNotifications } from './notifications';
+import { fetchAndShowSignInCode } from './signInCodeBanner';
+import { showSystemBanner } from './systemBanner';
+
+const TOKEN_KEY = 'dev/token';
+
+/** Stand-ins for what a browser lacks. They keep their state in localStorage under `dev/`. */
+export function createBrowserServices(): Services {
+  return {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
+    fetch: fetchAndShowSignInCode,
+    createId: () => crypto.randomUUID(),
+    storage: AsyncStorage,
+    tokenStore: {
+      read: async () => localStorage.getItem(TOKEN_KEY),
+      write: async (token) => localStorage.setItem(TOKEN_KEY, token),
+      clear: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    subscribeToConnectivity(listener) {
+      const controller = new AbortController();
+      for (const type of ['online', 'offline']) window.addEventListener(type, listener, { signal: controller.signal });
+      return () => controller.abort();
+    },
+    notifications: createBrowserNotifications(),
+    shareText: async (text) => showSystemBanner('Share sheet', 'Shared', text),
+    openSystemSettings: async () =>
+      showSystemBanner('System settings', 'Settings', "A phone would now open Mudroom's settings."),
+    DateTimeInput: BrowserDateTimeInput,
+  };
+}

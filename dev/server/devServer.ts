@@ -1,0 +1,70 @@
+import cors from 'cors';
+import express from 'express';
+
+import type { ServerDependencies } from '../../server/context';
+import { createLogger } from '../../server/logger';
+import type { MailMessage } from '../../server/mail/mailer';
+import { createSmtpMailer } from '../../server/mail/smtpMailer';
+import { loadSettings, type Environment } from '../../server/settings';
+import { startServer, type RunningServer } from '../../server/startServer';
+import { startMailbox, type Mailbox } from './mailbox';
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  port: number;
+  /** Where the app runs in a browser. Invite links lead there. */
+  webAppUrl?: string;
+  /** Overrides settings. */
+  environment?: Environment;
+  /** Overrides the stand-ins, the logger or the clock. */
+  dependencies?: Partial<ServerDependencies>;
+  onMail?(message: MailMessage): void;
+}
+
+export interface DevServer extends RunningServer {
+  url: string;
+  mailbox: Mailbox;
+}
+
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+/** The real server, with stand-ins for the services around it. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseUrl, port, webAppUrl } = options;
+  const url = `http://127.0.0.1:${port}`;
+  const mailbox = await startMailbox(options.onMail);
+  const settings = loadSettings({
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'Mudroom <hello@mudroom.test>',
+    PUBLIC_URL: url,
+    SECRET_KEY: 'development-only-secret-key-0123456789',
+    PORT: String(port),
+    ...options.environment,
+  });
+  const dependencies: ServerDependencies = {
+    settings,
+    logger: createLogger('error'),
+    mailer: createSmtpMailer(settings),
+    getNow: () => new Date().toISOString(),
+    ...options.dependencies,
+  };
+
+  const server = await startServer(dependencies, (app) => {
+    const devApp = express();
+    devApp.use(cors({ origin: LOOPBACK_ORIGIN, maxAge: 3600 }));
+    devApp.get('/dev/mailbox', (request, response) => response.json(mailbox.listMessages(String(request.query.to))));
+    if (webAppUrl) devApp.get('/join/:code', (request, response) => response.redirect(webAppUrl + request.path));
+    return devApp.use(app);
+  });
+
+  return {
+    ...server,
+    url,
+    mailbox,
+    async stop() {
+      await server.stop();
+      await mailbox.close();
+    },
+  };
+}
