@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from './dev/webBuild';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/globalSetup.ts',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: { launchOptions: getChromiumLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

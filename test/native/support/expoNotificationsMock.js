@@ -1,0 +1,14 @@
+export { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
+export { IosAuthorizationStatus } from 'expo-notifications/build/NotificationPermissions.types';
+export { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
+
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const requestsById = new Map();
+
+export const setNotificationHandler = () => {};
+export const setNotificationChannelAsync = async () => null;
+export const getPermissionsAsync = async () => GRANTED;
+export const requestPermissionsAsync = async () => GRANTED;
+export const getAllScheduledNotificationsAsync = async () => [...requestsById.values()];
+export const scheduleNotificationAsync = async (request) => requestsById.set(request.identifier, request);
+export const cancelScheduledNotificationAsync = async (identifier) => requestsById.delete(identifier);

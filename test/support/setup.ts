@@ -1,0 +1,7 @@
+import { configureGlobal } from 'fast-check';
+import { init } from 'i18next';
+
+import { i18nOptions } from '../../locales/options';
+
+configureGlobal({ seed: 20270108 });
+await init(i18nOptions);
