@@ -1,0 +1,95 @@
+// Saves every screen of the tours in test/browser/tours to screenshots/, with contact sheets.
+// Usage: npm run screenshots -- [tour ...] [--theme light] [--width 390]
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { chromium, type Browser } from '@playwright/test';
+import { chunk } from 'es-toolkit';
+import sharp from 'sharp';
+
+import { exportWebBuild, getChromiumLaunchOptions, PROJECT_DIRECTORY } from '../dev/webBuild';
+import { Phone } from '../test/browser/support/phone';
+import { listTours, waitForStableScreen, type Tour } from '../test/browser/support/tour';
+import { startTestServer, type TestServer } from '../test/support/testServer';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
+const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 568, 390: 844, 820: 1180 };
+const CONTACT_SHEET_WIDTH = 2000;
+
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  width: number;
+}
+
+async function saveContactSheets(imagePaths: string[], imageWidth: number, pathPrefix: string): Promise<void> {
+  for (const [index, paths] of chunk(imagePaths, Math.floor(CONTACT_SHEET_WIDTH / imageWidth)).entries()) {
+    const sheet =
+      paths.length > 1
+        ? sharp(paths, { join: { across: paths.length, shim: 8, background: '#808080' } })
+        : sharp(paths[0]);
+    const sheetPath = `${pathPrefix}-${index + 1}.png`;
+    await sheet.toFile(sheetPath);
+    console.log(sheetPath);
+  }
+}
+
+async function captureTour(
+  browser: Browser,
+  server: TestServer,
+  tour: Tour,
+  { colorScheme, width }: Variant,
+): Promise<void> {
+  const variantName = `${colorScheme}-${width}`;
+  const viewport = { width, height: HEIGHTS_BY_WIDTH[width] ?? 844 };
+  const phones: Phone[] = [];
+  const imagePaths: string[] = [];
+  try {
+    await tour.runTour({
+      server,
+      async openPhone(options) {
+        const phone = await Phone.open(browser, server.url, { ...options, colorScheme, viewport });
+        phones.push(phone);
+        return phone;
+      },
+      async capture(phone, name) {
+        const imagePath = path.join(OUTPUT_DIRECTORY, variantName, `${tour.name}-${name}.png`);
+        await waitForStableScreen(phone);
+        await phone.page.screenshot({ path: imagePath });
+        imagePaths.push(imagePath);
+      },
+    });
+  } finally {
+    for (const phone of phones) await phone.close();
+  }
+  await saveContactSheets(imagePaths, width, path.join(OUTPUT_DIRECTORY, `${tour.name}-${variantName}`));
+}
+
+async function main(): Promise<void> {
+  const { values, positionals: tourNames } = parseArgs({
+    allowPositionals: true,
+    options: {
+      theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
+      width: { type: 'string', multiple: true, default: Object.keys(HEIGHTS_BY_WIDTH) },
+    },
+  });
+  const tours = listTours().filter((tour) => tourNames.length === 0 || tourNames.includes(tour.name));
+  const variants = values.theme.flatMap((theme) =>
+    values.width.map((width): Variant => ({ colorScheme: theme === 'dark' ? 'dark' : 'light', width: Number(width) })),
+  );
+
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await exportWebBuild();
+  const server = await startTestServer();
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  try {
+    for (const tour of tours) {
+      for (const variant of variants) await captureTour(browser, server, tour, variant);
+    }
+  } finally {
+    await browser.close();
+    await server.stop();
+  }
+}
+
+void main();
