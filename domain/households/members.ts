@@ -1,5 +1,6 @@
-import { minBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
+import { pickLeastUsedColor } from '../colors';
 import { DomainError } from '../errors';
 import { createBaseRow } from '../sync/row';
 import type { RowStore } from '../sync/rowStore';
@@ -7,20 +8,6 @@ import type { OpContext } from '../sync/tableRules';
 import type { Member } from './types';
 
 export const MAX_MEMBER_COUNT = 30;
-
-/** Each has a contrast of at least 4.5:1 with white. */
-export const MEMBER_COLORS = [
-  '#9333ea',
-  '#db2777',
-  '#047857',
-  '#c2410c',
-  '#2563eb',
-  '#0e7490',
-  '#dc2626',
-  '#4d7c0f',
-  '#4f46e5',
-  '#a16207',
-] as const;
 
 type NewMember = Pick<Member, 'id' | 'household_id' | 'user_id' | 'display_name' | 'role'>;
 
@@ -30,11 +17,10 @@ export function addMember(store: RowStore, fields: NewMember, now: string): Memb
   if (members.length >= MAX_MEMBER_COUNT) {
     throw new DomainError(409, 'household_full', `A household holds at most ${MAX_MEMBER_COUNT} members`);
   }
-  const countUses = (color: string) => members.filter((member) => member.color === color).length;
   const member: Member = {
     ...createBaseRow(fields.id, fields.household_id, now),
     ...fields,
-    color: minBy(MEMBER_COLORS, countUses),
+    color: pickLeastUsedColor(members.map(({ color }) => color)),
     push_enabled: true,
     reminder_fallback: false,
   };
