@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
+import { NO_CAPABILITIES } from '../domain/accounts/capabilities';
 import { DomainError } from '../domain/errors';
 import { MAX_OPS_REQUEST_BYTES } from '../domain/sync/protocol';
 import { serverAreas } from './areas';
@@ -10,6 +11,7 @@ import { createErrorHandler } from './http/errorHandler';
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', context.settings.TRUST_PROXY);
   app.use(helmet());
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
@@ -20,6 +22,9 @@ export function createApp(context: ServerContext): Express {
   for (const area of serverAreas) {
     if (area.createRouter) app.use(area.createRouter(context));
   }
+  app.get('/capabilities', (_request, response) => {
+    response.json(Object.assign({}, NO_CAPABILITIES, ...serverAreas.map((area) => area.getCapabilities?.(context))));
+  });
   app.get('/health', async (_request, response) => {
     await context.pool.query('select');
     response.json({ status: 'ok' });

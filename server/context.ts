@@ -3,9 +3,12 @@ import type { CronItem, TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import type { Capabilities } from '../domain/accounts/capabilities';
+import type { GoogleIdTokenVerifier } from './auth/googleIdToken';
 import type { JobPlanner } from './jobs/jobRequest';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
+import type { SmsSender } from './sms/smsSender';
 import type { ChangeNotifier } from './sync/changeNotifier';
 import type { TableColumns } from './sync/tableColumns';
 
@@ -14,6 +17,8 @@ export interface ServerDependencies {
   settings: Settings;
   logger: Logger;
   mailer: Mailer;
+  smsSender?: SmsSender;
+  verifyGoogleIdToken?: GoogleIdTokenVerifier;
   /** The current time as an ISO timestamp. */
   getNow(): string;
 }
@@ -32,4 +37,6 @@ export interface ServerArea {
   createJobHandlers?(context: ServerContext): TaskList;
   cronItems?: CronItem[];
   planJobs?: JobPlanner;
+  /** The area's part of `GET /capabilities`. */
+  getCapabilities?(context: ServerContext): Partial<Capabilities>;
 }

@@ -1,16 +1,20 @@
+import { createGoogleIdTokenVerifier } from './auth/googleIdToken';
 import { isDatabaseUnavailable } from './database/errors';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { loadSettings } from './settings';
+import { createHttpSmsSender } from './sms/httpSmsSender';
 import { startServer } from './startServer';
 
 async function main(): Promise<void> {
   const settings = loadSettings(process.env);
-  const logger = createLogger();
+  const logger = createLogger(settings.LOG_LEVEL);
   const server = await startServer({
     settings,
     logger,
     mailer: createSmtpMailer(settings),
+    smsSender: createHttpSmsSender(settings),
+    verifyGoogleIdToken: createGoogleIdTokenVerifier(settings),
     getNow: () => new Date().toISOString(),
   });
   logger.info({ host: settings.HOST, port: server.port }, 'Mudroom server is listening');

@@ -12,6 +12,22 @@ export const secureUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an https:// URL', abort: true })
   .refine((url) => /^https:/i.test(url) || isLoopbackUrl(url), 'must use https:// unless the host is loopback');
 
+const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+/** Express's `trust proxy`: a hop count, or the proxies' addresses. `true` would let any client choose its address. */
+const trustProxySchema = z.union(
+  [z.string().regex(/^\d+$/).transform(Number), listSchema.pipe(z.array(proxyAddressSchema))],
+  'must be the number of proxies, or a list of their addresses or subnets',
+);
+
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -23,6 +39,11 @@ const settingsSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   SYNC_BURST_LIMIT: z.coerce.number('must be a number').int().min(1).default(2000),
+  TRUST_PROXY: trustProxySchema.default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
+  SMS_URL: secureUrlSchema.optional(),
+  SMS_TOKEN: z.string().optional(),
+  GOOGLE_SIGN_IN_CLIENT_IDS: listSchema.default([]),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

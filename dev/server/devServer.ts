@@ -1,13 +1,17 @@
 import cors from 'cors';
 import express from 'express';
 
+import { createGoogleIdTokenVerifier } from '../../server/auth/googleIdToken';
 import type { ServerDependencies } from '../../server/context';
 import { createLogger } from '../../server/logger';
 import type { MailMessage } from '../../server/mail/mailer';
 import { createSmtpMailer } from '../../server/mail/smtpMailer';
 import { loadSettings, type Environment } from '../../server/settings';
+import { createHttpSmsSender } from '../../server/sms/httpSmsSender';
 import { startServer, type RunningServer } from '../../server/startServer';
+import { createGoogleSignInRouter, DEV_GOOGLE_KEYS_PATH, DEV_GOOGLE_SIGN_IN_CLIENT_ID } from './googleSignIn';
 import { startMailbox, type Mailbox } from './mailbox';
+import { createSmsGatewayRouter, DEV_SMS_PATH } from './smsGateway';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -40,12 +44,16 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     PUBLIC_URL: url,
     SECRET_KEY: 'development-only-secret-key-0123456789',
     PORT: String(port),
+    SMS_URL: url + DEV_SMS_PATH,
+    GOOGLE_SIGN_IN_CLIENT_IDS: DEV_GOOGLE_SIGN_IN_CLIENT_ID,
     ...options.environment,
   });
   const dependencies: ServerDependencies = {
     settings,
     logger: createLogger('error'),
     mailer: createSmtpMailer(settings),
+    smsSender: createHttpSmsSender(settings),
+    verifyGoogleIdToken: createGoogleIdTokenVerifier(settings, url + DEV_GOOGLE_KEYS_PATH),
     getNow: () => new Date().toISOString(),
     ...options.dependencies,
   };
@@ -54,6 +62,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     const devApp = express();
     devApp.use(cors({ origin: LOOPBACK_ORIGIN, maxAge: 3600 }));
     devApp.get('/dev/mailbox', (request, response) => response.json(mailbox.listMessages(String(request.query.to))));
+    devApp.use(createSmsGatewayRouter(mailbox), createGoogleSignInRouter());
     if (webAppUrl) devApp.get('/join/:code', (request, response) => response.redirect(webAppUrl + request.path));
     return devApp.use(app);
   });

@@ -8,6 +8,7 @@ import type { MailMessage } from '../../server/mail/mailer';
 
 export interface Mailbox {
   smtpUrl: string;
+  addMessage(message: MailMessage): void;
   listMessages(address: string): MailMessage[];
   getSignInCode(address: string): string;
   close(): Promise<void>;
@@ -16,17 +17,18 @@ export interface Mailbox {
 /** An SMTP server on loopback that keeps its mail in memory. */
 export async function startMailbox(onMessage?: (message: MailMessage) => void): Promise<Mailbox> {
   const messages: MailMessage[] = [];
+  function addMessage(message: MailMessage): void {
+    messages.push(message);
+    onMessage?.(message);
+  }
+
   const smtpServer = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
-        for (const { address } of session.envelope.rcptTo) {
-          const message = { to: address, subject, text };
-          messages.push(message);
-          onMessage?.(message);
-        }
+        for (const { address } of session.envelope.rcptTo) addMessage({ to: address, subject, text });
         callback();
       }, callback);
     },
@@ -37,6 +39,7 @@ export async function startMailbox(onMessage?: (message: MailMessage) => void): 
   const listMessages = (address: string) => messages.filter((message) => message.to === address);
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    addMessage,
     listMessages,
     getSignInCode(address) {
       const code = listMessages(address)

@@ -2,10 +2,10 @@ import { millisecondsInWeek } from 'date-fns/constants';
 
 import { DomainError } from '../errors';
 import { createBaseRow, overwriteFields } from '../sync/row';
-import { requireRow, type RowStore } from '../sync/rowStore';
+import { requireRow, type Criteria, type RowStore } from '../sync/rowStore';
 import { addMs } from '../time/timestamps';
 import { addMember } from './members';
-import { assertAdult } from './roles';
+import { assertAdult, hasAccount } from './roles';
 import type { Household, Invite, InviteStatus, Member } from './types';
 
 export const INVITE_CODE_LENGTH = 8;
@@ -27,13 +27,28 @@ export function findInviteCodeInLink(text: string): string | null {
   return /\/join\/([a-z0-9]{4}-?[a-z0-9]{4})\b/i.exec(text)?.[1]?.toUpperCase() ?? null;
 }
 
+export function revokePendingInvites(store: RowStore, now: string, criteria: Criteria<Invite> = {}): void {
+  for (const invite of store.find('invites', criteria)) {
+    if (getInviteStatus(invite, now) === 'pending') {
+      store.put('invites', overwriteFields(invite, { status: 'revoked' }, now));
+    }
+  }
+}
+
 export function createInvite(
   store: RowStore,
   actor: Member,
-  fields: Pick<Invite, 'id' | 'code' | 'role'>,
+  fields: Pick<Invite, 'id' | 'code' | 'role' | 'member_id'>,
   now: string,
 ): Invite {
   assertAdult(actor, 'invite people');
+  if (fields.member_id !== null) {
+    if (hasAccount(requireRow(store, 'members', fields.member_id))) {
+      throw new DomainError(409, 'member_has_account', `Member ${fields.member_id} already has an account`);
+    }
+    // A member has at most one pending invite, so a second code can never take over their row.
+    revokePendingInvites(store, now, { member_id: fields.member_id });
+  }
   const invite: Invite = {
     ...createBaseRow(fields.id, actor.household_id, now),
     ...fields,
@@ -55,7 +70,13 @@ export function acceptInvite(
   const status = getInviteStatus(invite, now);
   if (status !== 'pending') throw new DomainError(410, `invite_${status}`, REFUSAL_MESSAGES[status]);
 
-  addMember(store, { ...newMember, household_id: invite.household_id, role: invite.role }, now);
+  if (invite.member_id === null) {
+    addMember(store, { ...newMember, household_id: invite.household_id, role: invite.role }, now);
+  } else {
+    const { user_id, display_name } = newMember;
+    const child = requireRow(store, 'members', invite.member_id);
+    store.put('members', overwriteFields(child, { user_id, display_name }, now));
+  }
   store.put('invites', overwriteFields(invite, { status: 'used' }, now));
   return requireRow(store, 'households', invite.household_id);
 }

@@ -5,6 +5,15 @@ export function isAdult(member: Pick<Member, 'role'>): boolean {
   return member.role !== 'child';
 }
 
+export function hasAccount(member: Pick<Member, 'user_id'>): boolean {
+  return member.user_id !== null;
+}
+
+/** Members choose their own name and color. Adults choose them for a child who has no account. */
+export function canEditProfile(actor: Member, member: Member): boolean {
+  return actor.id === member.id || (isAdult(actor) && !hasAccount(member));
+}
+
 /** `action` completes the message, as in "create tasks". */
 export function assertAdult(member: Pick<Member, 'role'>, action: string): void {
   assertAllowed(isAdult(member), `Role child is not allowed to ${action}`);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { colorSchema, createLineSchema, timeZoneSchema } from '../input/schemas';
+import { colorSchema, createLineSchema, idSchema, timeZoneSchema } from '../input/schemas';
 import { findInviteCodeInLink } from './invites';
 
 export const householdNameSchema = createLineSchema(80);
@@ -18,17 +18,25 @@ export const createHouseholdSchema = z.object({
   time_zone: timeZoneSchema,
 });
 
-export const createInviteSchema = z.object({ role: z.enum(['adult', 'child']) });
+const assignableRoleSchema = z.enum(['adult', 'child']);
+
+export const createInviteSchema = z
+  .object({ role: assignableRoleSchema, member_id: idSchema.nullable().default(null) })
+  .refine(({ role, member_id }) => member_id === null || role === 'child', {
+    path: ['role'],
+    message: 'must be child when member_id is given',
+  });
 
 export const acceptInviteSchema = z.object({ code: inviteCodeSchema, display_name: displayNameSchema });
 
 export const householdChangesSchema = z.object({ name: householdNameSchema, time_zone: timeZoneSchema }).partial();
 
-export const memberChangesSchema = z
-  .object({
-    display_name: displayNameSchema,
-    color: colorSchema,
-    push_enabled: z.boolean(),
-    reminder_fallback: z.boolean(),
-  })
+export const memberProfileSchema = z.object({ display_name: displayNameSchema, color: colorSchema });
+
+export type MemberProfile = z.infer<typeof memberProfileSchema>;
+
+export const newChildSchema = memberProfileSchema.partial({ color: true });
+
+export const memberChangesSchema = memberProfileSchema
+  .extend({ push_enabled: z.boolean(), reminder_fallback: z.boolean() })
   .partial();

@@ -1,11 +1,12 @@
 import { assertAllowed, parseInput } from '../errors';
 import type { OpPayload } from '../sync/protocol';
 import { mergeFields } from '../sync/row';
-import { requireRow } from '../sync/rowStore';
+import { assertIdUnused, requireRow } from '../sync/rowStore';
 import type { OpContext, RulesByTable } from '../sync/tableRules';
 import { moveRepeatsToTimeZone } from '../tasks/schedule';
-import { assertAdult } from './roles';
-import { householdChangesSchema, memberChangesSchema } from './schemas';
+import { addMember } from './members';
+import { assertAdult, canEditProfile } from './roles';
+import { householdChangesSchema, memberChangesSchema, newChildSchema } from './schemas';
 import type { Household, Invite, Member } from './types';
 
 export interface HouseholdTables {
@@ -27,14 +28,30 @@ function updateHousehold(payload: OpPayload, { store, actor, stamp }: OpContext)
   if (updated.time_zone !== household.time_zone) moveRepeatsToTimeZone(store, household.time_zone, updated.time_zone);
 }
 
+/** Adds a child who has no account. Everyone else joins by invite. */
+function insertChild(payload: OpPayload, { store, household, actor, stamp }: OpContext): void {
+  assertAdult(actor, 'add a child');
+  const { id, role = 'child', user_id = null, household_id = household.id } = payload;
+  assertAllowed(role === 'child' && user_id === null, 'Only a child with no user_id can be added through /ops');
+  assertAllowed(household_id === household.id, 'household_id cannot be written through /ops');
+  const { display_name, color } = parseInput(newChildSchema, payload);
+  assertIdUnused(store, 'members', id);
+  assertAllowed(!household.former_member_ids.includes(id), `members id ${id} belongs to a former member`);
+
+  const child = addMember(store, { id, household_id: household.id, user_id: null, display_name, role: 'child' }, stamp);
+  if (color) store.put('members', { ...child, color });
+}
+
 function updateMember(payload: OpPayload, { store, actor, stamp }: OpContext): void {
-  assertAllowed(payload.id === actor.id, 'A member may edit only their own row');
+  const member = requireRow(store, 'members', payload.id);
+  assertAllowed(canEditProfile(actor, member), 'A member may edit only their own row, or a child who has no account');
   assertFieldsAbsent(payload, ['role', 'user_id', 'household_id']);
-  store.put('members', mergeFields(actor, parseInput(memberChangesSchema, payload), stamp));
+  if (member.id !== actor.id) assertFieldsAbsent(payload, ['push_enabled', 'reminder_fallback']);
+  store.put('members', mergeFields(member, parseInput(memberChangesSchema, payload), stamp));
 }
 
 export const householdRules: RulesByTable<HouseholdTables> = {
   households: { update: updateHousehold },
-  members: { update: updateMember },
+  members: { insert: insertChild, update: updateMember },
   invites: { getAudience: () => 'adults', getExpiry: (invite) => invite.expires_at },
 };

@@ -31,6 +31,8 @@ export type InviteStatus = 'pending' | 'used' | 'expired' | 'revoked';
 export interface Invite extends SyncedRow {
   code: string;
   role: InviteRole;
+  /** The child without an account whom this invite gives one. Null when it adds a new member. */
+  member_id: string | null;
   created_by: string;
   expires_at: string;
   status: InviteStatus;

@@ -27,6 +27,8 @@ interface ApiClientOptions {
   baseUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   token?: string;
+  /** Sent as Accept-Language, which sets the language of the server's mail and SMS. */
+  getLanguage?(): string;
   /** Sees every error that our server returns, before the caller does. */
   onError?(error: DomainError): void;
 }
@@ -51,9 +53,10 @@ export class ApiClient {
   }
 
   private async fetchJson(method: Method, path: string, { body, query, signal, timeoutMs }: RequestOptions) {
-    const { baseUrl, fetch, token } = this.options;
+    const { baseUrl, fetch, token, getLanguage } = this.options;
     const headers: Record<string, string> = {};
     if (token) headers.Authorization = `Bearer ${token}`;
+    if (getLanguage) headers['Accept-Language'] = getLanguage();
     if (body !== undefined) headers['Content-Type'] = 'application/json';
     const url = baseUrl + path + (query ? `?${new URLSearchParams(query)}` : '');
     const timeoutSignal = AbortSignal.timeout(timeoutMs ?? REQUEST_TIMEOUT_MS);

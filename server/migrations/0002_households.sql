@@ -40,6 +40,7 @@ create table invites (
   foreign key (household_id) references households on delete cascade,
   code text not null unique,
   role text not null check (role in ('adult', 'child')),
+  member_id uuid,
   created_by uuid not null,
   expires_at timestamptz not null,
   status text not null check (status in ('pending', 'used', 'expired', 'revoked'))
