@@ -11,6 +11,8 @@ import InviteScreen from '../screens/members/InviteScreen';
 import MembersScreen from '../screens/members/MembersScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import NotificationSettingsScreen from '../screens/notifications/NotificationSettingsScreen';
+import PremiumScreen from '../screens/plan/PremiumScreen';
+import SubscriptionScreen from '../screens/plan/SubscriptionScreen';
 import RecipesScreen from '../screens/recipes/RecipesScreen';
 import ShoppingScreen from '../screens/shopping/ShoppingScreen';
 import SnoozeScreen from '../screens/tasks/SnoozeScreen';
@@ -46,6 +48,7 @@ export const rootStack = createStackNavigator({
     Maintenance: MaintenanceScreen,
     Members: MembersScreen,
     NotificationSettings: NotificationSettingsScreen,
+    Subscription: SubscriptionScreen,
     TaskHistory: TaskHistoryScreen,
   },
   groups: {
@@ -53,6 +56,7 @@ export const rootStack = createStackNavigator({
       screenOptions: SHEET_OPTIONS,
       screens: {
         Invite: InviteScreen,
+        Premium: PremiumScreen,
         Snooze: SnoozeScreen,
         TaskEditor: TaskEditorScreen,
       },
