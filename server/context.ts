@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 
 import type { Capabilities } from '../domain/accounts/capabilities';
 import type { GoogleIdTokenVerifier } from './auth/googleIdToken';
+import type { ResourceFetcher } from './fetcher/resourceFetcher';
 import type { JobPlanner } from './jobs/jobRequest';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -17,6 +18,8 @@ export interface ServerDependencies {
   settings: Settings;
   logger: Logger;
   mailer: Mailer;
+  /** The only way to fetch a URL that a user supplied. */
+  fetchPublicResource: ResourceFetcher;
   smsSender?: SmsSender;
   verifyGoogleIdToken?: GoogleIdTokenVerifier;
   /** The current time as an ISO timestamp. */

@@ -1,5 +1,6 @@
 import { createGoogleIdTokenVerifier } from './auth/googleIdToken';
 import { isDatabaseUnavailable } from './database/errors';
+import { createResourceFetcher } from './fetcher/resourceFetcher';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { loadSettings } from './settings';
@@ -15,6 +16,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(settings),
     smsSender: createHttpSmsSender(settings),
     verifyGoogleIdToken: createGoogleIdTokenVerifier(settings),
+    fetchPublicResource: createResourceFetcher(),
     getNow: () => new Date().toISOString(),
   });
   logger.info({ host: settings.HOST, port: server.port }, 'Mudroom server is listening');

@@ -3,6 +3,7 @@ import express from 'express';
 
 import { createGoogleIdTokenVerifier } from '../../server/auth/googleIdToken';
 import type { ServerDependencies } from '../../server/context';
+import { createResourceFetcher } from '../../server/fetcher/resourceFetcher';
 import { createLogger } from '../../server/logger';
 import type { MailMessage } from '../../server/mail/mailer';
 import { createSmtpMailer } from '../../server/mail/smtpMailer';
@@ -54,6 +55,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     mailer: createSmtpMailer(settings),
     smsSender: createHttpSmsSender(settings),
     verifyGoogleIdToken: createGoogleIdTokenVerifier(settings, url + DEV_GOOGLE_KEYS_PATH),
+    fetchPublicResource: createResourceFetcher(),
     getNow: () => new Date().toISOString(),
     ...options.dependencies,
   };

@@ -3,6 +3,7 @@ import getPort from 'get-port';
 import { ApiUser } from '../../dev/server/apiUser';
 import { createTemporaryDatabase } from '../../dev/server/database';
 import { startDevServer, type DevServerOptions } from '../../dev/server/devServer';
+import { createResourceFetcher } from '../../server/fetcher/resourceFetcher';
 import { createLogger } from '../../server/logger';
 import { TestClock } from './testClock';
 import { TIME_ZONE } from './time';
@@ -18,6 +19,8 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
     dependencies: {
       getNow: clock.getNow,
       logger: createLogger(process.env.TEST_LOG ? 'error' : 'silent'),
+      // Connects to nothing. A test that fetches hands in the fetcher of its own loopback site.
+      fetchPublicResource: createResourceFetcher({ filter: () => false }),
       ...options.dependencies,
     },
   };

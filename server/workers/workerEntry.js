@@ -1,0 +1,14 @@
+// JavaScript, because a worker thread does not inherit the main thread's TypeScript loader.
+require('tsx/cjs');
+
+const { DomainError } = require('../../domain/errors');
+
+module.exports = async function runTask({ modulePath, exportName, input }) {
+  try {
+    return { output: await require(modulePath)[exportName](input) };
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    // An error that crosses threads loses its class and its own properties.
+    return { refusal: { status: error.status, ...error.toDetails() } };
+  }
+};

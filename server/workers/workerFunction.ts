@@ -1,0 +1,68 @@
+import path from 'node:path';
+
+import { once, Semaphore } from 'es-toolkit';
+
+import { DomainError, type ErrorDetails } from '../../domain/errors';
+
+const MAX_THREAD_COUNT = 2;
+const IDLE_TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 8000;
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 };
+
+interface WorkerTask {
+  /** The absolute path of a TypeScript module. */
+  modulePath: string;
+  exportName: string;
+  /** Includes starting the thread and loading the module, but not waiting for a free thread. */
+  timeoutMs?: number;
+}
+
+type WorkerReply<Output> = { output: Output } | { refusal: ErrorDetails & { status: number } };
+
+const getPool = once(async () => {
+  const { Piscina } = await import('piscina');
+  const pool = new Piscina({
+    filename: path.join(__dirname, 'workerEntry.js'),
+    execArgv: [],
+    minThreads: 0,
+    maxThreads: MAX_THREAD_COUNT,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: RESOURCE_LIMITS,
+  });
+  // Emitted when a thread fails with no task to reject. The pool replaces it; unhandled, it would end the process.
+  return pool.on('error', () => {});
+});
+
+// Tasks wait here rather than in the pool's queue, so that a slow task does not use up the next one's timeout.
+const freeThreads = new Semaphore(MAX_THREAD_COUNT);
+
+async function runTask<Output>({ timeoutMs = DEFAULT_TIMEOUT_MS, ...task }: WorkerTask, input: unknown) {
+  const pool = await getPool();
+  await freeThreads.acquire();
+  const signal = AbortSignal.timeout(timeoutMs);
+  try {
+    return (await pool.run({ ...task, input }, { signal })) as WorkerReply<Output>;
+  } catch (error) {
+    const isOutOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
+    if (!signal.aborted && !isOutOfMemory) throw error;
+    const limit = isOutOfMemory ? `${RESOURCE_LIMITS.maxOldGenerationSizeMb} MB` : `${timeoutMs} ms`;
+    throw new DomainError(422, 'document_too_complex', `Reading the document takes more than ${limit}`);
+  } finally {
+    freeThreads.release();
+  }
+}
+
+/**
+ * Wraps a one-argument function, for CPU-heavy parsing of untrusted documents, so that it runs in a worker thread
+ * under a time and a memory limit. Past either it rejects with a 422 `document_too_complex`. Input and output are
+ * structured clones, so a Buffer arrives as a Uint8Array. A DomainError passes through. Import the function with
+ * `import type`, so that the main thread never loads its module.
+ */
+export function createWorkerFunction<Run extends (input: never) => unknown>(task: WorkerTask) {
+  type Output = Awaited<ReturnType<Run>>;
+  return async (input: Parameters<Run>[0]): Promise<Output> => {
+    const reply = await runTask<Output>(task, input);
+    if ('output' in reply) return reply.output;
+    throw new DomainError(reply.refusal.status, reply.refusal.code, reply.refusal.message);
+  };
+}
