@@ -3,7 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { Share } from 'react-native';
 
+import { NativeBarcodeScanner } from './components/NativeBarcodeScanner';
 import { NativeDateTimeInput } from './components/NativeDateTimeInput';
+import { createDeviceBrightness } from './lib/device/brightness';
+import { deviceCamera } from './lib/device/camera';
 import { subscribeToConnectivity } from './lib/device/connectivity';
 import { deviceNotifications } from './lib/device/notifications';
 import { secureTokenStore } from './lib/device/tokenStore';
@@ -23,6 +26,9 @@ export function createDeviceServices(): Services {
     notifications: deviceNotifications,
     shareText: async (message) => void (await Share.share({ message })),
     openSystemSettings: openSettings,
+    camera: deviceCamera,
+    brightness: createDeviceBrightness(),
+    BarcodeScanner: NativeBarcodeScanner,
     DateTimeInput: NativeDateTimeInput,
   };
 }

@@ -31,6 +31,9 @@ export const lightColors = {
   warningBorder: '#fcd34d',
   toastFill: '#1f2937',
   toastAction: '#ddd6fe',
+  /** Scanners need black on white, in both themes. */
+  barcode: '#000000',
+  barcodeFill: '#ffffff',
   scrim: '#00000080',
   shadow: '#34214d0f',
 };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { BarcodeScannerProps, Camera, ScreenBrightness } from './cards/devices';
 import type { Notifications } from './reminders/notifications';
 import type { PushGateway } from './reminders/pushGateway';
 import type { KeyValueStorage } from './storage';
@@ -31,5 +32,8 @@ export interface Services {
   pushGateway?: PushGateway;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  camera: Camera;
+  brightness: ScreenBrightness;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

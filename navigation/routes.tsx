@@ -3,6 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import CalendarScreen from '../screens/calendar/CalendarScreen';
+import CardDetailScreen from '../screens/cards/CardDetailScreen';
+import CardEditorScreen from '../screens/cards/CardEditorScreen';
+import CardsScreen from '../screens/cards/CardsScreen';
 import { ScreenBoundary } from '../screens/frame/ScreenBoundary';
 import HomeScreen from '../screens/home/HomeScreen';
 import MaintenanceScreen from '../screens/maintenance/MaintenanceScreen';
@@ -45,6 +48,8 @@ export const rootStack = createStackNavigator({
   screenLayout: renderScreenLayout,
   screens: {
     Tabs: tabNavigator,
+    CardDetail: CardDetailScreen,
+    Cards: CardsScreen,
     Maintenance: MaintenanceScreen,
     Members: MembersScreen,
     NotificationSettings: NotificationSettingsScreen,
@@ -55,6 +60,7 @@ export const rootStack = createStackNavigator({
     Sheets: {
       screenOptions: SHEET_OPTIONS,
       screens: {
+        CardEditor: CardEditorScreen,
         Invite: InviteScreen,
         Premium: PremiumScreen,
         Snooze: SnoozeScreen,

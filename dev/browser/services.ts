@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../../lib/services';
+import { createBrowserBrightness } from './brightness';
+import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { createBrowserNotifications } from './notifications';
+import { createBrowserPermission } from './permission';
 import { fetchAndShowSignInCode } from './signInCodeBanner';
 import { showSystemBanner } from './systemBanner';
 
@@ -29,6 +32,9 @@ export function createBrowserServices(): Services {
     shareText: async (text) => showSystemBanner('Share sheet', 'Shared', text),
     openSystemSettings: async () =>
       showSystemBanner('System settings', 'Settings', "A phone would now open Mudroom's settings."),
+    camera: createBrowserPermission('camera'),
+    brightness: createBrowserBrightness(),
+    BarcodeScanner: BrowserBarcodeScanner,
     DateTimeInput: BrowserDateTimeInput,
   };
 }

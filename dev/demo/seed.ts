@@ -1,5 +1,6 @@
 import { ApiUser } from '../server/apiUser';
 import type { DevServer } from '../server/devServer';
+import { seedDemoCards } from './cards';
 import type { DemoFamily } from './family';
 import { seedDemoTasks } from './tasks';
 
@@ -7,6 +8,7 @@ export const DEMO_LOGINS = { owner: 'maya@example.com', adult: 'sam@example.com'
 
 export async function seedDemoContent(family: DemoFamily): Promise<void> {
   await seedDemoTasks(family);
+  await seedDemoCards(family);
 }
 
 /** Builds a lived-in household through the public API, once for each database. */

@@ -16,6 +16,7 @@ export default function MoreScreen() {
         <ListGroup title={t('more.household')}>
           <ListRow emoji="👥" title={t('members.title')} onPress={() => navigate('Members')} />
           <ListRow emoji="🔧" title={t('maintenance.title')} onPress={() => navigate('Maintenance')} />
+          <ListRow emoji="💳" title={t('cards.title')} onPress={() => navigate('Cards')} />
         </ListGroup>
         <ListGroup title={t('more.settings')}>
           <ListRow emoji="🔔" title={t('reminders.settings.title')} onPress={() => navigate('NotificationSettings')} />
