@@ -1,9 +1,9 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit';
 
-import { isLive } from '../sync/row';
 import { iterateOccurrences } from '../tasks/recurrence';
 import { getRecurrence } from '../tasks/schedule';
+import { isUnfinished } from '../tasks/status';
 import type { Task } from '../tasks/types';
 import { addMs, pickLater } from '../time/timestamps';
 
@@ -24,16 +24,25 @@ export interface ReminderPlan {
   upcoming: Reminder[];
 }
 
+/** When the current occurrence's snooze ends or ended. Waking the task does not change it. */
+export function getSnoozeEnd(task: Task): string | null {
+  return task.snoozed_until ?? task.snooze_ended_at;
+}
+
 /** The reminders of the task's current occurrence, earliest first. A snooze silences those before its end. */
 export function listCurrentReminders(task: Task): Reminder[] {
-  if (!isLive(task) || task.status === 'done') return [];
-  const snoozeEnd = task.snoozed_until ?? task.snooze_ended_at;
+  if (!isUnfinished(task)) return [];
+  const snoozeEnd = getSnoozeEnd(task);
   const times = snoozeEnd === null ? [] : [snoozeEnd];
   if (task.due_at !== null && task.remind_offset_min !== null) {
     const remindAt = addMs(task.due_at, -task.remind_offset_min * millisecondsInMinute);
     if (remindAt > (snoozeEnd ?? '')) times.push(remindAt);
   }
   return times.map((remindAt) => ({ task, remindAt, dueAt: task.due_at }));
+}
+
+export function hasReminder(task: Task): boolean {
+  return listCurrentReminders(task).length > 0;
 }
 
 /** Whether the task counts toward its assignee's badge. */
@@ -54,6 +63,20 @@ function* iterateReminders(task: Task, timeZone: string, now: string): Generator
   for (const dueAt of iterateOccurrences(recurrence, addMs(remindAfter, offsetMs))) {
     yield { task, dueAt, remindAt: addMs(dueAt, -offsetMs) };
   }
+}
+
+/** One task's last reminder up to `now`, and its first one after. */
+export function findAdjacentReminders(
+  task: Task,
+  timeZone: string,
+  now: string,
+): { latest?: Reminder; next?: Reminder } {
+  let latest: Reminder | undefined;
+  for (const reminder of iterateReminders(task, timeZone, now)) {
+    if (reminder.remindAt > now) return { latest, next: reminder };
+    latest = reminder;
+  }
+  return { latest };
 }
 
 /** The reminders that should exist on `memberId`'s phones: those of their own tasks, and no others. */

@@ -31,6 +31,8 @@ export interface TableRules<Row> {
   getAudience?(row: Row): string;
   /** When phones stop keeping the row; null (default) is never. The server keeps it regardless. */
   getExpiry?(row: Row): string | null;
+  /** The row as the server stores it, given the household version of this write. */
+  assignVersion?(row: Row, version: number): Row;
   /** Replaces the default undo payload of an `update`: the earlier values of the fields it named. */
   buildUndoPayload?(payload: OpPayload, before: Row, after: Row): OpPayload;
 }

@@ -4,6 +4,7 @@ import { sortBy } from 'es-toolkit';
 
 import { fromWallClock, toWallClock } from '../time/wallClock';
 import { isSnoozed } from './snooze';
+import { getDoneAt } from './status';
 import type { Task } from './types';
 
 export const DATE_GROUPS = ['overdue', 'today', 'week', 'upcoming', 'undated', 'snoozed', 'done'] as const;
@@ -44,7 +45,7 @@ export function groupTasksByDate(tasks: Task[], now: string, timeZone: string): 
     done: [],
   };
   for (const task of tasks) {
-    if (task.status !== 'done' || task.updated_at >= weekAgo) groups[getDateGroup(task)].push(task);
+    if ((getDoneAt(task) ?? now) >= weekAgo) groups[getDateGroup(task)].push(task);
   }
   return groups;
 }

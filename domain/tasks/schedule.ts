@@ -3,6 +3,7 @@ import { addMs, pickLater } from '../time/timestamps';
 import { fromWallClock, toWallClock } from '../time/wallClock';
 import { findNextOccurrence, type Recurrence } from './recurrence';
 import { parseRecurrenceRule } from './recurrenceRule';
+import { saveTask } from './saveTask';
 import type { Task } from './types';
 
 type Schedule = Pick<Task, 'due_at' | 'recurrence_rule' | 'recurrence_anchor_at'>;
@@ -36,10 +37,7 @@ export function moveRepeatsToTimeZone(store: RowStore, oldTimeZone: string, newT
   const moveInstant = (instant: string) => fromWallClock(toWallClock(instant, oldTimeZone), newTimeZone);
   for (const task of store.find('tasks', {})) {
     if (task.due_at === null || task.recurrence_anchor_at === null) continue;
-    store.put('tasks', {
-      ...task,
-      due_at: moveInstant(task.due_at),
-      recurrence_anchor_at: moveInstant(task.recurrence_anchor_at),
-    });
+    const schedule = { due_at: moveInstant(task.due_at), recurrence_anchor_at: moveInstant(task.recurrence_anchor_at) };
+    saveTask(store, { ...task, ...schedule }, null);
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_MEMBER_COUNT } from '../households/members';
 import { createLineSchema, createParagraphsSchema, idSchema, timestampSchema } from '../input/schemas';
 import { recurrenceRuleSchema } from './recurrenceRule';
 
@@ -12,6 +13,7 @@ export const taskFieldsSchema = z.object({
     .nullable()
     .transform((notes) => notes ?? ''),
   assignee_id: idSchema,
+  rotation_member_ids: z.array(idSchema).max(MAX_MEMBER_COUNT),
   due_at: timestampSchema.nullable(),
   remind_offset_min: z.int().min(0).max(MAX_REMIND_OFFSET_MIN).nullable(),
   recurrence_rule: recurrenceRuleSchema.nullable(),
@@ -43,7 +45,20 @@ export const snoozeChangesSchema = z
     message: 'is required when status is snoozed',
   });
 
-export const newCompletionSchema = z.object({
+/** `skipped_due_at` is the occurrence that the user saw. The skip is ignored if the task has moved on. */
+export const skipSchema = z.object({ skipped_due_at: timestampSchema.optional() });
+
+export const occurrenceSchema = z.object({
   task_id: idSchema,
   occurrence_due_at: timestampSchema.nullable().default(null),
 });
+
+export const completionNoteSchema = createParagraphsSchema(500);
+
+export const newCompletionSchema = occurrenceSchema.extend({
+  completed_by: idSchema.optional(),
+  completed_at: timestampSchema.optional(),
+  note: completionNoteSchema.default(''),
+});
+
+export const completionChangesSchema = occurrenceSchema.extend({ note: completionNoteSchema }).partial();

@@ -1,19 +1,30 @@
-import { pickBy } from 'es-toolkit';
+import { isEqual, pickBy } from 'es-toolkit';
 
 import { assertAllowed, DomainError, parseInput } from '../errors';
-import { resolveAssigneeId } from '../households/members';
+import { resolveAssigneeId, resolveMemberIds } from '../households/members';
 import { assertAdult } from '../households/roles';
-import type { OpPayload } from '../sync/protocol';
+import type { OpDraft, OpPayload } from '../sync/protocol';
 import { createBaseRow, mergeFields, overwriteFields } from '../sync/row';
-import { assertIdUnused, requireRow } from '../sync/rowStore';
+import { assertIdUnused, requireRow, type RowQuery } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { canChangeStatus } from './permissions';
-import { startSchedule } from './schedule';
-import { newTaskSchema, snoozeChangesSchema, taskChangesSchema } from './schemas';
+import { markLatestCompletion } from './retention';
+import { listComingTurns, normalizeRotation } from './rotation';
+import { saveTask } from './saveTask';
+import { findNextDueAt, startSchedule } from './schedule';
+import { newTaskSchema, skipSchema, snoozeChangesSchema, taskChangesSchema } from './schemas';
+import { buildSnoozeStatus, DONE_STATUS, mergeStatus, OPEN_STATUS, overwriteStatus } from './status';
 import type { Task } from './types';
 
 const SNOOZE_FIELDS = ['id', ...Object.keys(snoozeChangesSchema.shape)];
-const NO_SNOOZE = { status: 'open', snoozed_until: null, snooze_ended_at: null } as const;
+
+function resolveRotation(memberIds: string[], context: OpContext): string[] {
+  return normalizeRotation(resolveMemberIds(memberIds, context));
+}
+
+function buildLatestCriteria(taskId: string) {
+  return { task_id: taskId, is_latest: true };
+}
 
 export function insertTask(payload: OpPayload, context: OpContext): void {
   const { store, actor, household, stamp } = context;
@@ -23,33 +34,44 @@ export function insertTask(payload: OpPayload, context: OpContext): void {
     throw new DomainError(422, 'invalid_input', 'due_at: is required when recurrence_rule is set');
   }
   assertIdUnused(store, 'tasks', payload.id);
-  store.put('tasks', {
+  const task: Task = {
     ...createBaseRow(payload.id, household.id, stamp),
     ...startSchedule(fields.due_at ?? null, fields.recurrence_rule ?? null, household.time_zone),
-    ...NO_SNOOZE,
+    ...OPEN_STATUS,
     title: fields.title,
     notes: fields.notes ?? '',
     assignee_id: resolveAssigneeId(fields.assignee_id, context),
+    assigned_by: null,
+    rotation_member_ids: resolveRotation(fields.rotation_member_ids ?? [], context),
     created_by: actor.id,
     remind_offset_min: fields.remind_offset_min ?? null,
     is_maintenance: fields.is_maintenance ?? false,
     category: fields.category ?? null,
+    delivery_version: null,
     deleted_at: null,
-  });
+  };
+  saveTask(store, task, actor.id);
 }
 
 /** A rescheduled task is open, unless it is a one-off moved back to the date that it was completed for. */
 function resetStatus(task: Task, { store, stamp }: OpContext): Task {
-  const [latest] = store.find('task_completions', { task_id: task.id, is_latest: true });
+  const [latest] = store.find('task_completions', buildLatestCriteria(task.id));
   const isCompleted = task.recurrence_rule === null && latest?.occurrence_due_at === task.due_at;
-  if (!isCompleted && task.status !== 'done') return mergeFields(task, NO_SNOOZE, stamp);
-  return overwriteFields(task, { ...NO_SNOOZE, status: isCompleted ? 'done' : 'open' }, stamp);
+  if (!isCompleted && task.status !== 'done') return mergeStatus(task, OPEN_STATUS, stamp);
+  return overwriteStatus(task, isCompleted ? DONE_STATUS : OPEN_STATUS, stamp);
+}
+
+/** After someone from outside the rotation covers a turn, it goes on from where it was. */
+function preserveTurnOrder(previous: Task, task: Task): Task {
+  if (task.rotation_member_ids.includes(task.assignee_id)) return task;
+  return { ...task, rotation_member_ids: listComingTurns({ ...task, assignee_id: previous.assignee_id }) };
 }
 
 function applyFieldChanges(task: Task, payload: OpPayload, context: OpContext): Task {
   const { recurrence_anchor_at: restoredAnchorAt, ...changes } = parseInput(taskChangesSchema, payload);
   if (changes.assignee_id) changes.assignee_id = resolveAssigneeId(changes.assignee_id, context);
-  const merged = mergeFields(task, changes, context.stamp);
+  if (changes.rotation_member_ids) changes.rotation_member_ids = resolveRotation(changes.rotation_member_ids, context);
+  const merged = preserveTurnOrder(task, mergeFields(task, changes, context.stamp));
 
   if (merged.due_at !== task.due_at || merged.recurrence_rule !== task.recurrence_rule) {
     const schedule = restoredAnchorAt
@@ -58,39 +80,61 @@ function applyFieldChanges(task: Task, payload: OpPayload, context: OpContext): 
     return resetStatus({ ...merged, ...schedule }, context);
   }
   const clearsSnooze = merged.assignee_id !== task.assignee_id && task.status !== 'done';
-  return clearsSnooze ? mergeFields(merged, NO_SNOOZE, context.stamp) : merged;
+  return clearsSnooze ? mergeStatus(merged, OPEN_STATUS, context.stamp) : merged;
 }
 
-function applySnoozeChanges(task: Task, payload: OpPayload, stamp: string): Task {
+/** Moves a repeat to its next date with no completion. The turn stays, so skipping gets nobody out of theirs. */
+function applySkip(task: Task, payload: OpPayload, { household, stamp }: OpContext): Task {
+  const { skipped_due_at: skippedDueAt } = parseInput(skipSchema, payload);
+  const nextDueAt = skippedDueAt === task.due_at ? findNextDueAt(task, stamp, household.time_zone) : null;
+  return nextDueAt ? overwriteStatus(overwriteFields(task, { due_at: nextDueAt }, stamp), OPEN_STATUS, stamp) : task;
+}
+
+function applySnoozeChanges(task: Task, payload: OpPayload, { actor, stamp }: OpContext): Task {
   const { status, snoozed_until: until, occurrence_due_at: occurrence } = parseInput(snoozeChangesSchema, payload);
   const isOccurrenceOver = task.status === 'done' || (occurrence !== undefined && occurrence !== task.due_at);
+  const hasTurnPassed = isOccurrenceOver && task.rotation_member_ids.includes(actor.id);
+  assertAllowed(
+    hasTurnPassed || canChangeStatus(actor, task),
+    "Role child is not allowed to change another member's task",
+  );
   if (isOccurrenceOver || (status === undefined && until === undefined)) return task;
-  if (status === 'open' || !until) return mergeFields(task, NO_SNOOZE, stamp);
-  return mergeFields(task, { status: 'snoozed', snoozed_until: until, snooze_ended_at: null }, stamp);
+  return mergeStatus(task, status === 'open' ? OPEN_STATUS : buildSnoozeStatus(until), stamp);
+}
+
+/** An edit can change whether phones keep the task, and its latest completion must follow. */
+function saveEditedTask(task: Task, { store, actor, stamp }: OpContext): void {
+  saveTask(store, task, actor.id);
+  markLatestCompletion(store, task, store.find('task_completions', buildLatestCriteria(task.id)), stamp);
 }
 
 export function updateTask(payload: OpPayload, context: OpContext): void {
-  const { store, actor, stamp } = context;
-  const task = requireRow(store, 'tasks', payload.id);
-  assertAllowed(canChangeStatus(actor, task), "Role child is not allowed to change another member's task");
-  if (Object.keys(payload).some((field) => !SNOOZE_FIELDS.includes(field))) assertAdult(actor, 'edit tasks');
-  store.put('tasks', applySnoozeChanges(applyFieldChanges(task, payload, context), payload, stamp));
+  const task = requireRow(context.store, 'tasks', payload.id);
+  if (Object.keys(payload).some((field) => !SNOOZE_FIELDS.includes(field))) assertAdult(context.actor, 'edit tasks');
+  const edited = applySkip(applyFieldChanges(task, payload, context), payload, context);
+  saveEditedTask(applySnoozeChanges(edited, payload, context), context);
 }
 
-export function deleteTask(payload: OpPayload, { store, actor, stamp, now }: OpContext): void {
+export function deleteTask(payload: OpPayload, context: OpContext): void {
+  const { store, actor, stamp, now } = context;
   assertAdult(actor, 'delete tasks');
-  store.put('tasks', mergeFields(requireRow(store, 'tasks', payload.id), { deleted_at: now }, stamp));
+  saveEditedTask(mergeFields(requireRow(store, 'tasks', payload.id), { deleted_at: now }, stamp), context);
+}
+
+export function listTaskQueries({ op, payload }: OpDraft): RowQuery[] {
+  const membersQuery: RowQuery = { table: 'members', criteria: {} };
+  if (op === 'insert') return [membersQuery];
+  return [membersQuery, { table: 'task_completions', criteria: buildLatestCriteria(payload.id) }];
 }
 
 /** Also restores what the edit changed indirectly: the anchor, an aligned due date and a cleared snooze. */
 export function buildTaskUndoPayload({ id }: OpPayload, before: Task, after: Task): OpPayload {
-  const earlierFields = pickBy(before, (value, field) => field in taskChangesSchema.shape && value !== after[field]);
-  if (before.snoozed_until === after.snoozed_until) return { ...earlierFields, id };
-  return {
-    ...earlierFields,
+  const payload: OpPayload = {
+    ...pickBy(before, (value, field) => field in taskChangesSchema.shape && !isEqual(value, after[field])),
     id,
-    status: before.status,
-    snoozed_until: before.snoozed_until,
-    occurrence_due_at: before.due_at,
   };
+  // Without its anchor, the restored date would start a new series.
+  if (before.due_at !== after.due_at) payload.recurrence_anchor_at = before.recurrence_anchor_at;
+  if (before.snoozed_until === after.snoozed_until) return payload;
+  return { ...payload, status: before.status, snoozed_until: before.snoozed_until, occurrence_due_at: before.due_at };
 }

@@ -29,6 +29,7 @@ const BLANK_FIELDS = {
   remind_offset_min: null,
   recurrence_rule: null,
   category: null,
+  rotation_member_ids: [],
 };
 
 export function TaskForm({ task, isMaintenance }: TaskFormProps) {

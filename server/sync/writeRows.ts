@@ -1,6 +1,6 @@
 import type { RowWrite } from '../../domain/sync/overlayStore';
 import type { OpResult } from '../../domain/sync/protocol';
-import { getRowAudience, getRowExpiry, TABLE_NAMES, type TableName } from '../../domain/sync/tables';
+import { assignRowVersion, getRowAudience, getRowExpiry, TABLE_NAMES, type TableName } from '../../domain/sync/tables';
 import type { Database } from '../database/pool';
 import { prepareStatement, type PreparedStatement } from '../database/preparedStatement';
 import type { JobRequest } from '../jobs/jobRequest';
@@ -95,7 +95,7 @@ function listSteps(columns: TableColumns, { baseVersion, writes, jobs, ledgerEnt
       if (row) {
         const expiry = getRowExpiry(table, row) ?? 'infinity';
         records.push({
-          ...row,
+          ...assignRowVersion(table, row, version),
           sync_version: version,
           sync_audience: getRowAudience(table, row),
           sync_expires_at: expiry,
