@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.mudroom.household';
 const BRAND_COLOR = '#7c3aed';
+const ADAPTIVE_ICON = './assets/adaptive-icon.png';
 
 const config: ExpoConfig = {
   name: 'Mudroom',
@@ -11,9 +12,11 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: ADAPTIVE_ICON, monochromeImage: ADAPTIVE_ICON, backgroundColor: BRAND_COLOR },
     // A restored backup would bring back another installation's queue and cache.
     allowBackup: false,
     // Without an exact alarm, Android 12 and later may deliver a reminder an hour late.
@@ -31,9 +34,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-background-task',
-    ['expo-notifications', { color: BRAND_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-splash-screen', { backgroundColor: BRAND_COLOR }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 144, backgroundColor: BRAND_COLOR }],
     [
       'expo-camera',
       {

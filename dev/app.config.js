@@ -7,4 +7,12 @@ const { name, slug, scheme, version, userInterfaceStyle } = getConfig(path.join(
   skipPlugins: true,
 }).exp;
 
-module.exports = { name, slug, scheme, version, userInterfaceStyle, platforms: ['ios', 'android', 'web'] };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: './favicon.png' },
+};
