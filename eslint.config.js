@@ -17,6 +17,29 @@ const importZones = [
   { target: [...APP_DIRECTORIES, ...APP_ENTRY_FILES, 'server'], from: ['dev', 'test', 'bench', 'scripts'] },
 ];
 
+// Node and Chromium have all of these, so no test would notice their use.
+const HERMES_MESSAGE = 'Hermes does not provide it, so it throws on a phone.';
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  ...['global', 'globalThis', 'window'].map((object) => ({ object, property: 'crypto' })),
+];
+
+const LETTER_PATTERN = String.raw`/\p{L}/u`;
+const TEXT_LITERAL = `:matches(Literal[raw=/^['"]/][value=${LETTER_PATTERN}], TemplateLiteral:has(> TemplateElement[value.cooked=${LETTER_PATTERN}]))`;
+const TEXT_ATTRIBUTE = 'JSXAttribute[name.name=/(label|title|message|hint|placeholder|^error|^alt)$/i]';
+const TEXT_CONTAINER = `:matches(JSXElement, JSXFragment, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
+const UNTRANSLATED_TEXT_SELECTORS = [
+  `JSXText[value=${LETTER_PATTERN}]`,
+  `${TEXT_ATTRIBUTE} > ${TEXT_LITERAL}`,
+  `${TEXT_CONTAINER} > ${TEXT_LITERAL}`,
+  `${TEXT_CONTAINER} > :matches(ConditionalExpression, LogicalExpression, BinaryExpression[operator="+"]) > ${TEXT_LITERAL}`,
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'android', 'ios']),
   expoConfig,
@@ -44,6 +67,27 @@ module.exports = defineConfig([
     files: ['**/*.ts', '**/*.tsx'],
     ignores: ['**/*.test.*'],
     rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] },
+  },
+  {
+    files: [...APP_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`), ...APP_ENTRY_FILES],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+  {
+    files: ['{components,contexts,navigation,screens}/**/*.tsx', 'App.tsx'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...UNTRANSLATED_TEXT_SELECTORS.map((selector) => ({ selector, message: 'Move this text to locales/.' })),
+      ],
+    },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
