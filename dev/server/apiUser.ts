@@ -78,6 +78,11 @@ export class ApiUser {
     return this.api.request('GET', '/sync', { query, timeoutMs: 40_000 });
   }
 
+  /** Pulls one page and sends its cursor back, as a phone does once it has scheduled its reminders. */
+  async confirmSync(): Promise<SyncResponse> {
+    return this.pull({ since: (await this.pull()).cursor });
+  }
+
   /** Every row that this member may see, as a first sync returns them. */
   async readRows(): Promise<TableSnapshot> {
     const { writes } = await new SyncTransport(this.api, this.householdId, Date.now).pullChanges(null, {});

@@ -13,6 +13,8 @@ export interface Membership {
   head: ChangeLogHead;
   /** When the household's next snooze ends, in epoch milliseconds. */
   nextWakeAtMs: number | null;
+  /** The lowest `delivery_version` among the member's tasks that no receipt covers. */
+  unconfirmedVersion: number | null;
 }
 
 export interface Caller {
@@ -33,6 +35,11 @@ const SELECT_CALLER = prepareStatement(`
       'nextWakeAtMs', (
         select extract(epoch from min(snoozed_until)) * 1000 from tasks
         where tasks.household_id = members.household_id and snoozed_until is not null
+      ),
+      'unconfirmedVersion', (
+        select min(delivery_version) from tasks
+        where assignee_id = members.id and delivery_version > 0
+          and delivery_version > coalesce((select confirmed_version from delivery_receipts where id = members.id), 0)
       )
     )
     from members join change_logs using (household_id)

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { parseInput } from '../../domain/errors';
 import { idSchema } from '../../domain/input/schemas';
+import { confirmDelivery } from '../../domain/reminders/delivery';
 import {
   advancePosition,
   decodeCursor,
@@ -50,7 +51,7 @@ export async function handlePull(context: ServerContext, request: Request, respo
 
   while (!response.closed) {
     const caller = await authenticateMember(context, request);
-    const { householdId, member, head, nextWakeAtMs } = caller;
+    const { householdId, member, head, nextWakeAtMs, unconfirmedVersion } = caller;
     assertSameHousehold(namedHouseholdId, householdId);
 
     const msUntilWake = (nextWakeAtMs ?? Infinity) - Date.parse(context.getNow());
@@ -60,6 +61,14 @@ export async function handlePull(context: ServerContext, request: Request, respo
     }
 
     const position = since ? decodeCursor(since, head, member) : null;
+    // A phone schedules reminders after a pull's last page, and only that page advances `opVersion`.
+    if (position && position.opVersion >= (unconfirmedVersion ?? Infinity)) {
+      await changeHousehold(context, householdId, (store, now) =>
+        confirmDelivery(store, member.id, position.opVersion, now),
+      );
+      continue;
+    }
+
     const isUpToDate = position?.rowVersion === head.version;
     const msUntilDeadline = deadlineMs - Date.now();
     if (isUpToDate && msUntilDeadline > 0 && !context.notifier.isStopped) {

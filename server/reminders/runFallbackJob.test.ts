@@ -1,0 +1,146 @@
+import { expect, vi } from 'vitest';
+
+import { buildCompletion, buildDelete, buildSnooze, buildTask, buildUpdate } from '../../test/support/ops';
+import { test } from '../../test/support/serverFixture';
+import { getTimeFromNow } from '../../test/support/time';
+
+const DUE_AT = '2099-01-05T23:00:00.000Z';
+const JOBS_OF_TASK = "graphile_worker.jobs where key like '%' || $1 || '%'";
+
+const buildSettings = (user, changes) => buildUpdate('members', user.memberId, changes);
+const enableFallback = (user) => user.applyOps([buildSettings(user, { reminder_fallback: true })]);
+
+async function insertTask(assigner, assignee, fields = {}) {
+  const task = buildTask(assignee, { due_at: DUE_AT, remind_offset_min: 5, ...fields });
+  await assigner.applyOps([task]);
+  return task.payload;
+}
+
+/** Makes the task's waiting jobs due, and waits until each has succeeded or failed. */
+async function runJobs({ context: { pool } }, task) {
+  const { rows } = await pool.query(
+    `select id from graphile_worker.reschedule_jobs(array(select id from ${JOBS_OF_TASK}), run_at := now(), attempts := 0)`,
+    [task.id],
+  );
+  const listUnfinished = () =>
+    pool.query('select from graphile_worker.jobs where id = any($1) and (attempts = 0 or locked_at is not null)', [
+      rows.map(({ id }) => id),
+    ]);
+  await expect.poll(async () => (await listUnfinished()).rowCount, { timeout: 20_000 }).toBe(0);
+}
+
+function listReminders(server, user) {
+  return server.mailbox.listMessages(user.email).filter(({ subject }) => subject.startsWith('Reminder'));
+}
+
+test.concurrent('mails the assignee alone, with the due time at home', async ({ server, family: { owner, adult } }) => {
+  await Promise.all([owner, adult].map(enableFallback));
+  await runJobs(server, await insertTask(owner, adult));
+
+  expect([...listReminders(server, owner), ...listReminders(server, adult)]).toEqual([
+    {
+      to: adult.email,
+      subject: 'Reminder: Take the bins out',
+      text: expect.stringMatching(/January 5, 2099.*6:00\sPM/),
+    },
+  ]);
+});
+
+test.concurrent('plans no job for a member who did not ask', async ({ server, family: { owner, adult } }) => {
+  const task = await insertTask(owner, adult);
+
+  expect((await server.context.pool.query(`select from ${JOBS_OF_TASK}`, [task.id])).rowCount).toBe(0);
+});
+
+test.concurrent.for([
+  ['the task is done', (task) => buildCompletion(task)],
+  ['the task is deleted', (task) => buildDelete('tasks', task.id)],
+  ['the task is reassigned', (task, { owner }) => buildUpdate('tasks', task.id, { assignee_id: owner.memberId })],
+  ['the reminder is removed', (task) => buildUpdate('tasks', task.id, { remind_offset_min: null })],
+  ['push is off', (_task, { adult }) => buildSettings(adult, { push_enabled: false })],
+  ['the fallback is off', (_task, { adult }) => buildSettings(adult, { reminder_fallback: false })],
+])('sends nothing once %s', async ([, buildOp], { server, family }) => {
+  const { owner, adult } = family;
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult);
+  await adult.applyOps([buildOp(task, family)]);
+  await runJobs(server, task);
+
+  expect([...listReminders(server, owner), ...listReminders(server, adult)]).toEqual([]);
+});
+
+test.concurrent(
+  "sends nothing for one's own task once that phone has synced",
+  async ({ server, family: { adult } }) => {
+    await enableFallback(adult);
+    const task = await insertTask(adult, adult);
+    await adult.confirmSync();
+    await runJobs(server, task);
+
+    expect(listReminders(server, adult)).toEqual([]);
+  },
+);
+
+test.concurrent(
+  'sends when the phone that had the task has signed out',
+  async ({ server, family: { owner, adult } }) => {
+    await enableFallback(adult);
+    const task = await insertTask(owner, adult);
+    await adult.confirmSync();
+    await adult.api.request('POST', '/auth/sign-out');
+    await runJobs(server, task);
+
+    expect(listReminders(server, adult)).toHaveLength(1);
+  },
+);
+
+test.concurrent('covers existing tasks when it is turned on later', async ({ server, family: { owner, adult } }) => {
+  const task = await insertTask(owner, adult);
+  await enableFallback(adult);
+  await runJobs(server, task);
+
+  expect(listReminders(server, adult)).toHaveLength(1);
+});
+
+test.concurrent('sends for each occurrence of an unticked repeat', async ({ server, family: { owner, adult } }) => {
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult, { recurrence_rule: 'FREQ=DAILY' });
+  await runJobs(server, task);
+  await runJobs(server, task);
+
+  expect(listReminders(server, adult).map(({ text }) => /January \d+/.exec(text)[0])).toEqual([
+    'January 5',
+    'January 6',
+  ]);
+});
+
+test.concurrent('sends at the end of a snooze that the phone missed', async ({ server, family: { owner, adult } }) => {
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult, { due_at: null });
+  await adult.confirmSync();
+  await owner.applyOps([buildSnooze(task, DUE_AT)]);
+  await runJobs(server, task);
+
+  expect(listReminders(server, adult)).toMatchObject([{ text: expect.stringContaining('Your snooze is over') }]);
+});
+
+test.concurrent('does not repeat a reminder when a delete is undone', async ({ server, family: { owner, adult } }) => {
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult, { due_at: getTimeFromNow(1) });
+  await runJobs(server, task);
+  await owner.applyOps([buildDelete('tasks', task.id), buildUpdate('tasks', task.id, { deleted_at: null })], 1);
+  await runJobs(server, task);
+
+  expect(listReminders(server, adult)).toHaveLength(1);
+});
+
+test('sends on the retry after the mail server fails', async ({ server, family: { owner, adult } }) => {
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult);
+  const send = vi.spyOn(server.context.mailer, 'send').mockRejectedValueOnce(new Error('Connection refused'));
+  await runJobs(server, task);
+  await runJobs(server, task);
+
+  expect(send).toHaveBeenCalledTimes(2);
+  expect(listReminders(server, adult)).toHaveLength(1);
+});
