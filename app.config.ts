@@ -4,6 +4,12 @@ const APP_ID = 'app.mudroom.household';
 const BRAND_COLOR = '#7c3aed';
 const ADAPTIVE_ICON = './assets/adaptive-icon.png';
 
+/** Without options, Google's plugin would set up Firebase. So it is added only when iOS has a client id. */
+function listGoogleSignInPlugins(): NonNullable<ExpoConfig['plugins']> {
+  const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+  return iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : [];
+}
+
 const config: ExpoConfig = {
   name: 'Mudroom',
   slug: 'mudroom',
@@ -33,6 +39,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    ...listGoogleSignInPlugins(),
+    './plugins/withoutTelemetryUpload',
     'expo-background-task',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],

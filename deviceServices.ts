@@ -8,6 +8,8 @@ import { NativeDateTimeInput } from './components/NativeDateTimeInput';
 import { createDeviceBrightness } from './lib/device/brightness';
 import { deviceCamera } from './lib/device/camera';
 import { subscribeToConnectivity } from './lib/device/connectivity';
+import { downloadFile } from './lib/device/fileDownloader';
+import { createGoogleAccountPicker } from './lib/device/googleSignIn';
 import { deviceNotifications } from './lib/device/notifications';
 import { secureTokenStore } from './lib/device/tokenStore';
 import type { Services } from './lib/services';
@@ -24,6 +26,11 @@ export function createDeviceServices(): Services {
     tokenStore: secureTokenStore,
     subscribeToConnectivity,
     notifications: deviceNotifications,
+    pickGoogleAccount: createGoogleAccountPicker({
+      webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+      iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    }),
+    downloadFile,
     shareText: async (message) => void (await Share.share({ message })),
     openSystemSettings: openSettings,
     camera: deviceCamera,

@@ -21,6 +21,10 @@ export class DomainError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof DomainError && error.code === code;
+}
+
 export function assertAllowed(isAllowed: boolean, message: string): asserts isAllowed {
   if (!isAllowed) throw new DomainError(403, 'not_allowed', message);
 }

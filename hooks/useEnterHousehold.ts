@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useSession } from '../contexts/SessionContext';
-import { DomainError } from '../domain/errors';
+import { hasErrorCode } from '../domain/errors';
 import { useSessionManager } from './useSessionManager';
 
 /** Creates or joins a household, and opens it. */
@@ -14,7 +14,7 @@ export function useEnterHousehold(path: '/households' | '/invites/accept') {
         await api.request('POST', path, { body });
       } catch (error) {
         // An earlier try succeeded and its reply was lost.
-        if (!(error instanceof DomainError && error.code === 'already_in_household')) throw error;
+        if (!hasErrorCode(error, 'already_in_household')) throw error;
       }
       await sessionManager.refreshAccount();
     },

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { BarcodeScannerProps, Camera, ScreenBrightness } from './cards/devices';
+import type { FileDownloader } from './fileDownloader';
 import type { Notifications } from './reminders/notifications';
 import type { PushGateway } from './reminders/pushGateway';
+import type { GoogleAccountPicker } from './session/googleAccountPicker';
 import type { KeyValueStorage } from './storage';
 
 export interface TokenStore {
@@ -30,6 +32,9 @@ export interface Services {
   subscribeToConnectivity(listener: () => void): () => void;
   notifications: Notifications;
   pushGateway?: PushGateway;
+  /** Absent on a platform that has no Google client id. */
+  pickGoogleAccount?: GoogleAccountPicker;
+  downloadFile: FileDownloader;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
   camera: Camera;

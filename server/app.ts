@@ -7,11 +7,13 @@ import { MAX_OPS_REQUEST_BYTES } from '../domain/sync/protocol';
 import { serverAreas } from './areas';
 import type { ServerContext } from './context';
 import { createErrorHandler } from './http/errorHandler';
+import { createRequestLog } from './http/requestLog';
 
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', context.settings.TRUST_PROXY);
+  if (context.logger.isLevelEnabled('debug')) app.use(createRequestLog(context.logger));
   app.use(helmet());
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');

@@ -26,13 +26,18 @@ export interface ServerDependencies {
   getNow(): string;
 }
 
-/** What routes and jobs run with. */
-export interface ServerContext extends ServerDependencies {
+export interface DatabaseContext {
   pool: Pool;
   tableColumns: TableColumns;
   notifier: ChangeNotifier;
   jobPlanners: JobPlanner[];
 }
+
+/** What it takes to change a household's rows, in the server or in an admin command. */
+export type ChangeContext = DatabaseContext & Pick<ServerDependencies, 'getNow'>;
+
+/** What routes and jobs run with. */
+export type ServerContext = DatabaseContext & ServerDependencies;
 
 /** Everything that one feature adds to the server. */
 export interface ServerArea {

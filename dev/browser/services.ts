@@ -4,6 +4,8 @@ import type { Services } from '../../lib/services';
 import { createBrowserBrightness } from './brightness';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { downloadFileInBrowser } from './fileDownloader';
+import { createBrowserGoogleAccountPicker } from './googleAccountPicker';
 import { createBrowserNotifications } from './notifications';
 import { createBrowserPermission } from './permission';
 import { fetchAndShowSignInCode } from './signInCodeBanner';
@@ -13,8 +15,9 @@ const TOKEN_KEY = 'dev/token';
 
 /** Stand-ins for what a browser lacks. They keep their state in localStorage under `dev/`. */
 export function createBrowserServices(): Services {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
   return {
-    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
+    apiUrl,
     fetch: fetchAndShowSignInCode,
     createId: () => crypto.randomUUID(),
     storage: AsyncStorage,
@@ -29,6 +32,8 @@ export function createBrowserServices(): Services {
       return () => controller.abort();
     },
     notifications: createBrowserNotifications(),
+    pickGoogleAccount: createBrowserGoogleAccountPicker(apiUrl),
+    downloadFile: downloadFileInBrowser,
     shareText: async (text) => showSystemBanner('Share sheet', 'Shared', text),
     openSystemSettings: async () =>
       showSystemBanner('System settings', 'Settings', "A phone would now open Mudroom's settings."),

@@ -2,6 +2,7 @@ import isEmail from 'validator/lib/isEmail';
 import { z } from 'zod';
 
 import { createLineSchema } from '../input/schemas';
+import { createPhoneSchema, formatPhoneNumber } from './phoneNumber';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -21,14 +22,26 @@ export const signInCodeSchema = z
     params: { code: 'code_malformed' },
   });
 
-export const requestCodeSchema = z.object({ email: emailSchema });
+export const signInAddressSchema = z
+  .object({ email: emailSchema.nullish(), phone: createPhoneSchema().nullish() })
+  .refine(({ email, phone }) => Boolean(email) !== Boolean(phone), 'exactly one of email and phone is required');
 
-export const verifyCodeSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+/** Holds exactly one of `email` and `phone`. */
+export type SignInAddress = z.infer<typeof signInAddressSchema>;
+
+export function formatSignInAddress({ email, phone }: SignInAddress): string {
+  return email ?? formatPhoneNumber(phone ?? '');
+}
+
+export const codeEntrySchema = z.object({ code: signInCodeSchema });
+
+export const googleSignInSchema = z.object({ id_token: z.string().min(1), code: signInCodeSchema.optional() });
 
 /** The signed-in user, as `GET /me` returns it and the phone stores it. */
 export const accountSchema = z.object({
   user_id: z.string(),
-  email: z.string().nullable(),
+  email: z.string().nullish(),
+  phone: z.string().nullish(),
   membership: z.object({ household_id: z.string(), member_id: z.string() }).nullable(),
 });
 

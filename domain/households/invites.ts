@@ -60,6 +60,14 @@ export function createInvite(
   return invite;
 }
 
+/** Does nothing to an invite that has expired or is already revoked. */
+export function revokeInvite(store: RowStore, actor: Member, inviteId: string, now: string): void {
+  assertAdult(actor, 'revoke invites');
+  const { id, status } = requireRow(store, 'invites', inviteId);
+  if (status === 'used') throw new DomainError(409, 'invite_used', REFUSAL_MESSAGES.used);
+  revokePendingInvites(store, now, { id });
+}
+
 export function acceptInvite(
   store: RowStore,
   inviteId: string,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { colorSchema, createLineSchema, idSchema, timeZoneSchema } from '../input/schemas';
+import { foldText } from '../input/text';
 import { findInviteCodeInLink } from './invites';
 
 export const householdNameSchema = createLineSchema(80);
@@ -26,6 +27,23 @@ export const createInviteSchema = z
     path: ['role'],
     message: 'must be child when member_id is given',
   });
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const setRoleSchema = z.object({ role: assignableRoleSchema });
+
+export const transferOwnershipSchema = z.object({ member_id: idSchema });
+
+/** Deleting a household takes its name, typed in any case and with any punctuation. */
+export function createDeletionSchema(householdName: string) {
+  const foldName = (name: string) => foldText(name).replace(/[^\p{L}\p{N}]/gu, '') || name;
+  return z.object({
+    name: householdNameSchema.refine((name) => foldName(name) === foldName(householdName), {
+      message: "must be the household's name",
+      params: { code: 'household_name_mismatch' },
+    }),
+  });
+}
 
 export const acceptInviteSchema = z.object({ code: inviteCodeSchema, display_name: displayNameSchema });
 

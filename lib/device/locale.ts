@@ -1,10 +1,14 @@
 import type { Day } from 'date-fns';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DatePreferences } from '../format/dates';
 
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
+}
+
+export function getDeviceRegionCode(): string | null {
+  return getLocales()[0].regionCode;
 }
 
 export function getDeviceDatePreferences(): DatePreferences {

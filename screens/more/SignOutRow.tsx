@@ -4,6 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { useConfirm } from '../../contexts/DialogContext';
 import { useHouseholdSession } from '../../contexts/HouseholdContext';
 import { useSession } from '../../contexts/SessionContext';
+import { formatSignInAddress } from '../../domain/accounts/schemas';
 import { useSessionManager } from '../../hooks/useSessionManager';
 
 export function SignOutRow() {
@@ -29,7 +30,7 @@ export function SignOutRow() {
       isDanger
       emoji="👋"
       title={t('more.signOut.action')}
-      subtitle={account.email ?? undefined}
+      subtitle={formatSignInAddress(account)}
       onPress={confirmAndSignOut}
     />
   );

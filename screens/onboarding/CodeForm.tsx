@@ -5,32 +5,33 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { RequestStatus } from '../../components/RequestStatus';
-import { verifyCodeSchema } from '../../domain/accounts/schemas';
+import { codeEntrySchema, formatSignInAddress } from '../../domain/accounts/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
+import { useRequestCode, useVerifyCode, type CodeChallenge } from '../../hooks/useSignIn';
 import { codeInputStyle } from './OnboardingFrame';
 
 interface CodeFormProps {
-  email: string;
+  challenge: CodeChallenge;
   onBack(): void;
 }
 
-export function CodeForm({ email, onBack }: CodeFormProps) {
+export function CodeForm({ challenge, onBack }: CodeFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset } = useSchemaForm(verifyCodeSchema, { email, code: '' });
-  const verification = useVerifyCode();
+  const { control, handleSubmit, reset } = useSchemaForm(codeEntrySchema, { code: '' });
+  const verification = useVerifyCode(challenge);
   const resend = useRequestCode();
-  const submit = handleSubmit((values) => verification.mutate(values));
+  const submit = handleSubmit(({ code }) => verification.mutate(code));
+  const introKey = challenge.googleIdToken ? 'onboarding.code.confirmGoogle' : 'onboarding.code.sent';
 
   function resendCode() {
     verification.reset();
-    resend.mutate({ email }, { onSuccess: () => reset() });
+    resend.mutate(challenge.address, { onSuccess: () => reset() });
   }
 
   return (
     <>
       <AppText aria-live="polite">
-        {t(resend.isSuccess ? 'onboarding.code.resent' : 'onboarding.code.sent', { address: email })}
+        {t(resend.isSuccess ? 'onboarding.code.resent' : introKey, { address: formatSignInAddress(challenge.address) })}
       </AppText>
       <FormTextField
         control={control}

@@ -34,7 +34,11 @@ export default function CreateOrJoinScreen({ inviteCode }: { inviteCode: string 
   }
 
   return (
-    <OnboardingFrame title={t('onboarding.household.title')} subtitle={t('onboarding.household.subtitle')}>
+    <OnboardingFrame
+      title={t('onboarding.household.title')}
+      subtitle={t('onboarding.household.subtitle')}
+      footerLinks={[{ label: t('more.signOut.action'), onPress: () => void sessionManager.signOut() }]}
+    >
       <Segments
         label={t('onboarding.household.title')}
         segments={MODES.map((value) => ({ value, label: t(`onboarding.household.${value}.tab`) }))}
@@ -72,7 +76,6 @@ export default function CreateOrJoinScreen({ inviteCode }: { inviteCode: string 
       />
       <RequestStatus request={request} onRetry={submit} />
       <Button label={t(`onboarding.household.${mode}.submit`)} isBusy={request.isPending} onPress={submit} />
-      <Button variant="link" label={t('more.signOut.action')} onPress={() => void sessionManager.signOut()} />
     </OnboardingFrame>
   );
 }

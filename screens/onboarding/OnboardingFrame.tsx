@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Logo } from '../../components/Logo';
+import { Touchable } from '../../components/Touchable';
 import { layout } from '../../constants/layout';
 import { radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
@@ -13,12 +14,13 @@ import { useStyles } from '../../contexts/ThemeContext';
 interface OnboardingFrameProps {
   title: string;
   subtitle: string;
+  footerLinks: { label: string; onPress(): void }[];
 }
 
 // Keeps the button below the focused field visible too.
 const KEYBOARD_CLEARANCE = 110;
 
-export function OnboardingFrame({ title, subtitle, children }: PropsWithChildren<OnboardingFrameProps>) {
+export function OnboardingFrame({ title, subtitle, footerLinks, children }: PropsWithChildren<OnboardingFrameProps>) {
   const styles = useStyles(createStyles);
   return (
     <SafeAreaView role="main" style={styles.page}>
@@ -36,7 +38,18 @@ export function OnboardingFrame({ title, subtitle, children }: PropsWithChildren
             {subtitle}
           </AppText>
         </View>
-        <Card style={styles.card}>{children}</Card>
+        <View style={layout.column}>
+          <Card style={styles.card}>{children}</Card>
+          <View style={styles.footer}>
+            {footerLinks.map(({ label, onPress }) => (
+              <Touchable key={label} onPress={() => onPress()} style={styles.footerLink}>
+                <AppText variant="label" color="onBrand" align="center">
+                  {label}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
+        </View>
       </KeyboardAwareScrollView>
     </SafeAreaView>
   );
@@ -49,6 +62,8 @@ function createStyles(colors: Colors) {
     page: { flex: 1, backgroundColor: colors.brand },
     content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
     heading: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+    footer: { ...layout.wrappingRow, justifyContent: 'center' },
+    footerLink: { maxWidth: '100%', paddingHorizontal: spacing.md },
     card: {
       ...layout.centered,
       maxWidth: 420,

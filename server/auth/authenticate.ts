@@ -2,10 +2,12 @@ import type { Request } from 'express';
 
 import { DomainError } from '../../domain/errors';
 import type { Member } from '../../domain/households/types';
+import type { Language } from '../../domain/languages';
 import type { ChangeLogHead } from '../../domain/sync/cursor';
 import type { ServerContext } from '../context';
 import { prepareStatement } from '../database/preparedStatement';
-import { extendSession, hashToken } from './sessions';
+import { getRequestLanguage } from '../i18n';
+import { extendSession, hashToken, setSessionLanguage } from './sessions';
 
 export interface Membership {
   householdId: string;
@@ -27,7 +29,7 @@ export type MemberCaller = Omit<Caller, 'membership'> & Membership;
 
 // Also reads the change log, so that a sync with nothing new takes this one round trip.
 const SELECT_CALLER = prepareStatement(`
-  select sessions.id as "sessionId", sessions.user_id as "userId", sessions.expires_at as "expiresAt", (
+  select sessions.id as "sessionId", sessions.user_id as "userId", sessions.expires_at as "expiresAt", language, (
     select json_build_object(
       'householdId', members.household_id,
       'member', json_build_object('id', members.id, 'role', members.role),
@@ -61,13 +63,15 @@ export function getTokenHash(request: Request): string {
 
 export async function authenticateUser({ pool, getNow }: ServerContext, request: Request): Promise<Caller> {
   const now = getNow();
-  const { rows } = await pool.query<Caller & { expiresAt: Date }>({
+  const { rows } = await pool.query<Caller & { expiresAt: Date; language: Language }>({
     ...SELECT_CALLER,
     values: [getTokenHash(request), now],
   });
   if (!rows[0]) throw createUnauthenticatedError();
-  const { expiresAt, ...caller } = rows[0];
+  const { expiresAt, language, ...caller } = rows[0];
   await extendSession(pool, caller.sessionId, expiresAt, now);
+  const requestLanguage = getRequestLanguage(request);
+  if (requestLanguage !== language) await setSessionLanguage(pool, caller.sessionId, requestLanguage);
   return caller;
 }
 

@@ -29,6 +29,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       // The route pattern rather than the URL, which may hold an invite code.
       logger.error({ err: error, method: request.method, route: request.route?.path }, 'Request failed');
     }
+    if (response.headersSent) {
+      // Closing the connection is the only way left to tell the client that the body is incomplete.
+      response.destroy();
+      return;
+    }
     if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSeconds));
     response.status(domainError.status).json({ error: domainError.toDetails() });
   };

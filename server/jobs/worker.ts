@@ -1,33 +1,65 @@
-import { parseCronItems, run, type TaskList } from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { noop } from 'es-toolkit';
+import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 
 import type { ServerArea, ServerContext } from '../context';
 import { createPool } from '../database/pool';
 import { createWorkerLogger } from './workerLogger';
 
 const JOB_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 2000;
 
 export interface JobWorker {
   stop(): Promise<void>;
 }
 
+/** Resolves when `runner` has ended, by itself or because `signal` aborted. */
+async function waitForRunnerEnd(runner: Runner, signal: AbortSignal): Promise<void> {
+  let stopping: Promise<void> | undefined;
+  // `stop` rejects when the runner has already begun to stop by itself.
+  const stopRunner = () => (stopping = runner.stop().catch(noop));
+  if (signal.aborted) void stopRunner();
+  signal.addEventListener('abort', stopRunner);
+  await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
+  await stopping;
+}
+
 export async function startJobWorker(context: ServerContext, areas: ServerArea[]): Promise<JobWorker> {
+  const { settings, logger } = context;
   const taskList: TaskList = {};
   for (const area of areas) Object.assign(taskList, area.createJobHandlers?.(context));
 
   // A pool of its own, so that polling for jobs never takes a connection from a request.
-  const pool = createPool(context.settings.DATABASE_URL, context.logger, { max: JOB_CONCURRENCY });
-  const runner = await run({
-    pgPool: pool,
-    taskList,
-    parsedCronItems: parseCronItems(areas.flatMap((area) => area.cronItems ?? [])),
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    logger: createWorkerLogger(context.logger),
-  });
+  const pool = createPool(settings.DATABASE_URL, logger, { max: JOB_CONCURRENCY });
+  const startRunner = () =>
+    run({
+      pgPool: pool,
+      taskList,
+      parsedCronItems: parseCronItems(areas.flatMap((area) => area.cronItems ?? [])),
+      concurrency: JOB_CONCURRENCY,
+      noHandleSignals: true,
+      logger: createWorkerLogger(logger),
+    });
 
+  // graphile-worker shuts down for good when a database outage keeps it from recording a job's result.
+  async function superviseRunner(firstRunner: Runner, signal: AbortSignal): Promise<void> {
+    for (let isFirstRun = true; !signal.aborted; isFirstRun = false) {
+      try {
+        await waitForRunnerEnd(isFirstRun ? firstRunner : await startRunner(), signal);
+      } catch (error) {
+        logger.error({ err: error }, 'The job runner failed');
+      }
+      await sleep(RESTART_DELAY_MS, undefined, { signal }).catch(noop);
+    }
+  }
+
+  const controller = new AbortController();
+  const supervision = superviseRunner(await startRunner(), controller.signal);
   return {
     async stop() {
-      await runner.stop();
+      controller.abort();
+      await supervision;
       await pool.end();
     },
   };

@@ -25,7 +25,7 @@ create table sessions (
 create index on sessions (user_id);
 
 create table sign_in_codes (
-  address text primary key,
+  address_hash text primary key,
   code_hash text not null,
   attempt_count integer not null default 0,
   expires_at timestamptz not null

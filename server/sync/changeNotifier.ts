@@ -60,6 +60,11 @@ export class ChangeNotifier {
     this.broadcastTimer ??= setTimeout(() => void this.broadcastVersions(), BROADCAST_DELAY_MS);
   }
 
+  /** Makes the household's held requests authenticate again. For a loss of access that writes no synced row. */
+  publishAccessChange(householdId: string): void {
+    this.publish(householdId, Infinity);
+  }
+
   async stop(): Promise<void> {
     this.isStopped = true;
     clearTimeout(this.reconnectTimer);

@@ -1,6 +1,6 @@
 import { OverlayStore, type RowWrite } from '../../domain/sync/overlayStore';
 import type { RowStore } from '../../domain/sync/rowStore';
-import type { ServerContext } from '../context';
+import type { ChangeContext } from '../context';
 import type { Database } from '../database/pool';
 import type { JobRequest } from '../jobs/jobRequest';
 import type { HouseholdSnapshot } from './householdSnapshot';
@@ -17,7 +17,7 @@ interface ComputedChange<Result> {
 
 /** Runs `change` in memory, loading rows until a run reads only rows that `snapshot` holds. */
 export async function computeChange<Result>(
-  context: ServerContext,
+  context: ChangeContext,
   database: Database,
   snapshot: HouseholdSnapshot,
   change: HouseholdChange<Result>,

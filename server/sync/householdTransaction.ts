@@ -1,6 +1,6 @@
 import { DomainError } from '../../domain/errors';
 import type { RowQuery } from '../../domain/sync/rowStore';
-import type { ServerContext } from '../context';
+import type { ChangeContext } from '../context';
 import { runInTransaction, type Database } from '../database/pool';
 import { computeChange, type HouseholdChange } from './computeChange';
 import { HouseholdSnapshot } from './householdSnapshot';
@@ -20,7 +20,7 @@ export async function lockHousehold(database: Database, householdId: string): Pr
 
 /** A transaction that can change synced rows along with other tables. Waiting phones wake on commit. */
 export async function runSyncedTransaction<Result>(
-  context: ServerContext,
+  context: ChangeContext,
   run: (transaction: SyncedTransaction) => Promise<Result>,
 ): Promise<Result> {
   const newVersions = new Map<string, number>();
@@ -52,7 +52,7 @@ export async function runSyncedTransaction<Result>(
 
 /** Changes one household's synced rows outside `POST /ops`: from another route or from a job. */
 export function changeHousehold<Result>(
-  context: ServerContext,
+  context: ChangeContext,
   householdId: string,
   change: HouseholdChange<Result>,
 ): Promise<Result> {

@@ -1,12 +1,11 @@
 import { Router, type Request } from 'express';
 import { LRUCache } from 'lru-cache';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { assertSameHousehold, decodeOpBatch } from '../../domain/sync/opBatch';
 import type { OpResult, OpsResponse } from '../../domain/sync/protocol';
 import { authenticateMember, getTokenHash } from '../auth/authenticate';
 import type { ServerContext } from '../context';
-import { enforceRateLimit } from '../http/rateLimit';
+import { createBurstLimiter } from '../http/rateLimit';
 import { CommitQueue } from './commitQueue';
 import { handlePull } from './pull';
 
@@ -14,7 +13,11 @@ const BURST_WINDOW_SECONDS = 10;
 const MAX_CACHED_SESSION_COUNT = 20_000;
 
 export function createSyncRouter(context: ServerContext): Router {
-  const limiter = new RateLimiterMemory({ points: context.settings.SYNC_BURST_LIMIT, duration: BURST_WINDOW_SECONDS });
+  const enforceBurstLimit = createBurstLimiter(context.pool, {
+    name: 'burst',
+    requestCount: context.settings.SYNC_BURST_LIMIT,
+    windowSeconds: BURST_WINDOW_SECONDS,
+  });
   const commitQueue = new CommitQueue(context);
   // Only chooses the queue. It grants nothing: each commit checks the session in its own read.
   const householdIdsByTokenHash = new LRUCache<string, string>({ max: MAX_CACHED_SESSION_COUNT });
@@ -40,12 +43,12 @@ export function createSyncRouter(context: ServerContext): Router {
 
   router.post('/ops', async (request, response) => {
     const tokenHash = getTokenHash(request);
-    await enforceRateLimit(limiter, tokenHash);
+    await enforceBurstLimit(tokenHash);
     response.json({ results: await submitOps(request, tokenHash) } satisfies OpsResponse);
   });
 
   router.get('/sync', async (request, response) => {
-    await enforceRateLimit(limiter, getTokenHash(request));
+    await enforceBurstLimit(getTokenHash(request));
     await handlePull(context, request, response);
   });
 
