@@ -1,3 +1,4 @@
+import { createAisleOrder } from '../shopping/aisleOrder';
 import { createBaseRow } from '../sync/row';
 import type { RowStore } from '../sync/rowStore';
 import { addMember } from './members';
@@ -21,6 +22,7 @@ export function createHousehold(store: RowStore, { id, name, timeZone, owner }: 
     former_member_ids: [],
   };
   store.put('households', household);
+  store.put('aisle_orders', createAisleOrder(id, now));
   addMember(
     store,
     { id: owner.id, household_id: id, user_id: owner.userId, display_name: owner.displayName, role: 'owner' },

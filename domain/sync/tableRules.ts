@@ -1,6 +1,6 @@
 import type { Household, Member } from '../households/types';
 import type { OpDraft, OpPayload } from './protocol';
-import type { RowQuery, RowStore } from './rowStore';
+import type { RowQuery, RowReader, RowStore } from './rowStore';
 
 export interface OpContext {
   store: RowStore;
@@ -35,6 +35,8 @@ export interface TableRules<Row> {
   assignVersion?(row: Row, version: number): Row;
   /** Replaces the default undo payload of an `update`: the earlier values of the fields it named. */
   buildUndoPayload?(payload: OpPayload, before: Row, after: Row): OpPayload;
+  /** Replaces the whole undo op of any op type, for a table whose ops reach rows other than their own. */
+  buildUndoOp?(draft: OpDraft, before: RowReader, after: RowReader): OpDraft;
 }
 
 export type RulesByTable<Rows> = { [Table in keyof Rows]: TableRules<Rows[Table]> };

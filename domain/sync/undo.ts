@@ -10,6 +10,9 @@ export function buildUndoOp<Table extends TableName>(
   before: RowReader,
   after: RowReader,
 ): OpDraft {
+  const customOp = rulesByTable[table].buildUndoOp?.({ table, op, payload }, before, after);
+  if (customOp) return customOp;
+
   const { id } = payload;
   if (op === 'insert') return { table, op: 'delete', payload: { id } };
 

@@ -1,0 +1,31 @@
+import { foldText } from '../input/text';
+
+/** Maps a singular and its simple plural to one stem, which need not be a word: berry and berries are "berri". */
+function stemWord(word: string): string {
+  if (word.length < 3) return word;
+  return word
+    .replace(/(lea|loa|hal|cal)ves$/, '$1f')
+    .replace(/knives$/, 'knife')
+    .replace(/(eau|ou)x$/, '$1')
+    .replace(/(..[^s])s$/, '$1')
+    .replace(/(..[oi]|ch|sh|ss|x)e$/, '$1')
+    .replace(/y$/, 'i');
+}
+
+export function stemWords(text: string): string {
+  return text
+    .replace(/ß/g, 'ss')
+    .replace(/œ/g, 'oe')
+    .replace(/\p{L}+/gu, stemWord);
+}
+
+/** Two names are the same item when their keys are equal. Accents count, since pâté is not pâtes. */
+export function getNameKey(name: string): string {
+  const plainName = name.normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
+  return stemWords(plainName);
+}
+
+/** The stemmed words of `text`, without accents or punctuation. */
+export function listWordStems(text: string): string[] {
+  return stemWords(foldText(text)).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
