@@ -1,23 +1,27 @@
-import { tzOffset } from '@date-fns/tz';
 import { UTCDate } from '@date-fns/utc';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getOffsetMs } from './zoneOffset';
 
 /** A reading of a zone's clocks, held in a UTCDate so that date-fns arithmetic never meets DST. */
 export type WallClock = UTCDate;
 
+// Only one side's Intl accepts these: the phone's takes offsets, and Node's takes ICU's own names, such as PST and IST.
+const NON_IANA_ZONE_PATTERNS = [
+  /^[+-]/,
+  /^(?!CET|EET|EST|GMT|HST|MET|MST|PRC|ROC|ROK|UCT|UTC|WET)[a-z]{3}$/i,
+  /^(SystemV\/|US\/Pacific-New|Canada\/East-Saskatchewan)/i,
+];
+
+/** Whether `timeZone` is an IANA name, which both the server and the phones can use. */
 export function isValidTimeZone(timeZone: string): boolean {
+  if (NON_IANA_ZONE_PATTERNS.some((pattern) => pattern.test(timeZone))) return false;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
     return true;
   } catch {
     return false;
   }
-}
-
-function getOffsetMs(instantMs: number, timeZone: string): number {
-  const offsetMinutes = tzOffset(timeZone, new Date(instantMs));
-  if (Number.isNaN(offsetMinutes)) throw new RangeError(`Unsupported time zone: ${timeZone}`);
-  return offsetMinutes * millisecondsInMinute;
 }
 
 export function toWallClock(instant: string | Date, timeZone: string): WallClock {
