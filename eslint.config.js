@@ -32,7 +32,7 @@ const HERMES_MISSING_PROPERTIES = [
 const LETTER_PATTERN = String.raw`/\p{L}/u`;
 const TEXT_LITERAL = `:matches(Literal[raw=/^['"]/][value=${LETTER_PATTERN}], TemplateLiteral:has(> TemplateElement[value.cooked=${LETTER_PATTERN}]))`;
 const TEXT_ATTRIBUTE =
-  'JSXAttribute[name.name=/(label|title|message|hint|placeholder|^error|^alt)$/i][name.name!="enterKeyHint"]';
+  'JSXAttribute[name.name=/(label|title|message|^hint|accessibilityHint|placeholder|^error|^alt)$/i][name.name!="enterKeyHint"]';
 const TEXT_CONTAINER = `:matches(JSXElement, JSXFragment, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
 const UNTRANSLATED_TEXT_SELECTORS = [
   `JSXText[value=${LETTER_PATTERN}]`,

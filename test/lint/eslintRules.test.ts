@@ -51,6 +51,7 @@ describe('text in JSX', () => {
     "<Text>{mode === 'date' && day}</Text>",
     '<Text>•••• 99+ 💳</Text>',
     '<Button variant="outlined" label={label} />',
+    '<TextField enterKeyHint="send" />',
   ])('%s is allowed', async (expression) => {
     expect(await listRestrictions(expression, 'screens/Example.tsx')).toEqual([]);
   });
