@@ -19,6 +19,7 @@ export async function loadReleaseApp() {
 
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../../index');
-  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  // Importing `expo` registers a placeholder under the same name first.
+  const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   return { family, RootComponent: getRootComponent() };
 }
