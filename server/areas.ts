@@ -3,6 +3,7 @@ import { billingArea } from './billing/area';
 import { calendarArea } from './calendars/area';
 import type { ServerArea } from './context';
 import { householdArea } from './households/area';
+import { mediaArea } from './media/area';
 import { recipeArea } from './recipes/area';
 import { reminderArea } from './reminders/area';
 import { syncArea } from './sync/area';
@@ -15,6 +16,7 @@ export const serverAreas: ServerArea[] = [
   taskArea,
   reminderArea,
   recipeArea,
+  mediaArea,
   billingArea,
   calendarArea,
 ];

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 
 import type { Capabilities } from '../domain/accounts/capabilities';
 import type { GoogleIdTokenVerifier } from './auth/googleIdToken';
+import type { PurchaseVerifier } from './billing/purchaseVerifier';
 import type { ResourceFetcher } from './fetcher/resourceFetcher';
 import type { JobPlanner } from './jobs/jobRequest';
 import type { Mailer } from './mail/mailer';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   fetchPublicResource: ResourceFetcher;
   smsSender?: SmsSender;
   verifyGoogleIdToken?: GoogleIdTokenVerifier;
+  verifyPurchase?: PurchaseVerifier;
   /** The current time as an ISO timestamp. */
   getNow(): string;
 }

@@ -25,3 +25,18 @@ export function setPlan(
   store.put('households', household);
   return household;
 }
+
+/** Grants premium until `expiresAt`, unless the household already has it for longer. */
+export function extendPremium(store: RowStore, householdId: string, expiresAt: string, now: string): Household {
+  const household = requireRow(store, 'households', householdId);
+  const isCovered = household.plan === 'premium' && (household.plan_expires_at ?? expiresAt) >= expiresAt;
+  return isCovered ? household : setPlan(store, householdId, 'premium', expiresAt, now);
+}
+
+/** Returns a lapsed household to the free plan. `plan_expires_at` stays, and says when premium ended. */
+export function endLapsedPlan(store: RowStore, householdId: string, now: string): void {
+  const household = requireRow(store, 'households', householdId);
+  if (household.plan === 'premium' && !isPremium(household, now)) {
+    setPlan(store, householdId, 'free', household.plan_expires_at, now);
+  }
+}

@@ -13,7 +13,7 @@ export interface Membership {
   householdId: string;
   member: Pick<Member, 'id' | 'role'>;
   head: ChangeLogHead;
-  /** When the household's next snooze ends, in epoch milliseconds. */
+  /** When the household's next snooze or its premium plan ends, in epoch milliseconds. */
   nextWakeAtMs: number | null;
   /** The lowest `delivery_version` among the member's tasks that no receipt covers. */
   unconfirmedVersion: number | null;
@@ -34,10 +34,10 @@ const SELECT_CALLER = prepareStatement(`
       'householdId', members.household_id,
       'member', json_build_object('id', members.id, 'role', members.role),
       'head', json_build_object('epoch', epoch, 'version', version, 'prunedVersion', pruned_version),
-      'nextWakeAtMs', (
-        select extract(epoch from min(snoozed_until)) * 1000 from tasks
-        where tasks.household_id = members.household_id and snoozed_until is not null
-      ),
+      'nextWakeAtMs', 1000 * extract(epoch from least(
+        (select min(snoozed_until) from tasks where household_id = members.household_id and snoozed_until is not null),
+        (select plan_expires_at from households where id = members.household_id and plan = 'premium')
+      )),
       'unconfirmedVersion', (
         select min(delivery_version) from tasks
         where assignee_id = members.id and delivery_version > 0

@@ -1,3 +1,4 @@
 import type { ServerArea } from '../context';
+import { createRecipeRouter } from './routes';
 
-export const recipeArea: ServerArea = {};
+export const recipeArea: ServerArea = { createRouter: createRecipeRouter };

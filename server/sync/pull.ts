@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import { z } from 'zod';
 
 import { parseInput } from '../../domain/errors';
+import { endLapsedPlan } from '../../domain/households/plan';
 import { idSchema } from '../../domain/input/schemas';
 import { confirmDelivery } from '../../domain/reminders/delivery';
 import {
@@ -56,7 +57,10 @@ export async function handlePull(context: ServerContext, request: Request, respo
 
     const msUntilWake = (nextWakeAtMs ?? Infinity) - Date.parse(context.getNow());
     if (msUntilWake <= 0) {
-      await changeHousehold(context, householdId, wakeSnoozedTasks);
+      await changeHousehold(context, householdId, (store, now) => {
+        wakeSnoozedTasks(store, now);
+        endLapsedPlan(store, householdId, now);
+      });
       continue;
     }
 

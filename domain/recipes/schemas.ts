@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { createLineSchema, createParagraphsSchema, idSchema } from '../input/schemas';
+import { MAX_LINE_COUNT, MAX_SERVINGS, MAX_TITLE_LENGTH } from './limits';
+import { webLinkSchema } from './links';
+
+function createListSchema<Item extends z.ZodType>(itemSchema: Item, code: string) {
+  return z.array(itemSchema).refine((items) => items.length <= MAX_LINE_COUNT, {
+    message: `must hold at most ${MAX_LINE_COUNT} entries`,
+    params: { code },
+  });
+}
+
+const ingredientSchema = z.object({
+  text: createLineSchema(1000),
+  aisle: createLineSchema(40).nullish(),
+  heading: createLineSchema(MAX_TITLE_LENGTH).optional(),
+});
+
+export const servingsSchema = z
+  .number()
+  .refine((servings) => Number.isInteger(servings) && servings >= 1 && servings <= MAX_SERVINGS, {
+    message: `must be a whole number from 1 to ${MAX_SERVINGS}`,
+    params: { code: 'invalid_servings' },
+  });
+
+/** The fields of the recipe editor. */
+export const recipeFieldsSchema = z.object({
+  title: createLineSchema(MAX_TITLE_LENGTH),
+  source_url: webLinkSchema.nullable(),
+  servings: servingsSchema.nullable(),
+  ingredients: createListSchema(ingredientSchema, 'too_many_ingredients'),
+  steps: createListSchema(createParagraphsSchema(10_000).min(1, 'must not be blank'), 'too_many_steps'),
+});
+
+export type RecipeFields = z.output<typeof recipeFieldsSchema>;
+
+export const newRecipeSchema = recipeFieldsSchema.partial().extend({
+  title: recipeFieldsSchema.shape.title,
+  imported: z.boolean().default(false),
+  image_id: idSchema.nullable().default(null),
+});
+
+/** `imported` is absent, so an edit can neither dodge the quota nor spend it. */
+export const recipeChangesSchema = recipeFieldsSchema
+  .extend({ image_id: idSchema.nullable(), deleted_at: z.null() })
+  .partial();
+
+export const importRequestSchema = z.object({ url: webLinkSchema });
