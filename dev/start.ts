@@ -6,6 +6,7 @@ import getPort from 'get-port';
 
 import { isDatabaseUnavailable } from '../server/database/errors';
 import { DEMO_LOGINS, seedDemoHousehold } from './demo/seed';
+import { SAMPLE_SITE_URL } from './samples/sampleSite';
 import { createDevDatabaseIfMissing, getDevDatabaseUrl } from './server/database';
 import { startDevServer } from './server/devServer';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PROJECT_DIRECTORY } from './webBuild';
@@ -36,6 +37,7 @@ async function main(): Promise<void> {
 
   Sign in with any email address. The code appears here and at the top of the page.
   Demo household: ${DEMO_LOGINS.owner} (owner), ${DEMO_LOGINS.adult} (adult), ${DEMO_LOGINS.child} (child).
+  A recipe link that imports with no internet: ${SAMPLE_SITE_URL}/lentil-soup
   Use a private window for a second person. Ctrl-C stops everything.
 `);
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { BarcodeScannerProps, Camera, ScreenBrightness } from './cards/devices';
 import type { FileDownloader } from './fileDownloader';
 import type { Notifications } from './reminders/notifications';
@@ -32,6 +33,8 @@ export interface Services {
   subscribeToConnectivity(listener: () => void): () => void;
   notifications: Notifications;
   pushGateway?: PushGateway;
+  /** Without one, the app sells nothing. */
+  billing?: Billing;
   /** Absent on a platform that has no Google client id. */
   pickGoogleAccount?: GoogleAccountPicker;
   downloadFile: FileDownloader;

@@ -1,8 +1,15 @@
-import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { useMemo } from 'react';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  DefaultTheme,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useTheme } from '../contexts/ThemeContext';
+import type { LinkedValue } from '../hooks/useLinkedValue';
 import { useReminderLifecycle } from '../hooks/useReminderLifecycle';
 import { useRowSelector } from '../hooks/useRows';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
@@ -11,21 +18,41 @@ import { rootStack } from './routes';
 
 const Navigation = createStaticNavigation(rootStack);
 
-function LoadedHousehold() {
+interface HouseholdNavigatorProps {
+  /** A page that a link asked to import, perhaps before sign-in. */
+  recipeLink: LinkedValue;
+}
+
+function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearRecipeUrl } }: HouseholdNavigatorProps) {
   const { colors, isDark } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [colors, isDark]);
 
   useReminderLifecycle();
+  useEffect(() => {
+    if (!isReady || !recipeUrl) return;
+    // Pushed, so that a preview which is already open keeps what was typed into it.
+    navigationRef.dispatch(StackActions.push('RecipeImport', { url: recipeUrl }));
+    clearRecipeUrl();
+  }, [isReady, recipeUrl, clearRecipeUrl, navigationRef]);
 
-  return <Navigation theme={navigationTheme} documentTitle={{ enabled: false }} />;
+  return (
+    <Navigation
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    />
+  );
 }
 
-export function HouseholdNavigator() {
+export function HouseholdNavigator({ recipeLink }: HouseholdNavigatorProps) {
   const { memberId } = useHouseholdSession();
   const isLoaded = useRowSelector((rows) => rows.get('members', memberId) !== undefined);
   useSyncLifecycle();
-  return isLoaded ? <LoadedHousehold /> : <FirstSyncScreen />;
+  return isLoaded ? <LoadedHousehold recipeLink={recipeLink} /> : <FirstSyncScreen />;
 }

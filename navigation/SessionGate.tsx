@@ -6,7 +6,10 @@ import { HouseholdContext } from '../contexts/HouseholdContext';
 import { QueryProvider } from '../contexts/QueryContext';
 import { SessionContext } from '../contexts/SessionContext';
 import { ToastProvider } from '../contexts/ToastContext';
+import { findRecipeUrlInLink } from '../domain/recipes/links';
+import { useImageCacheCleanup } from '../hooks/useImageCacheCleanup';
 import { useLinkedInviteCode } from '../hooks/useLinkedInviteCode';
+import { useLinkedValue } from '../hooks/useLinkedValue';
 import { useObservable } from '../hooks/useObservable';
 import { useSessionManager } from '../hooks/useSessionManager';
 import { ProblemScreen } from '../screens/frame/ProblemScreen';
@@ -21,7 +24,9 @@ export function SessionGate() {
   const state = useObservable(sessionManager.state);
   const session = state.status === 'signedIn' ? state : undefined;
   const inviteCode = useLinkedInviteCode(Boolean(session?.household));
+  const recipeLink = useLinkedValue('linkedRecipeUrl', findRecipeUrlInLink);
 
+  useImageCacheCleanup(state);
   useEffect(() => void sessionManager.restore(), [sessionManager]);
 
   if (state.status === 'loading') return null;
@@ -37,7 +42,7 @@ export function SessionGate() {
             <SessionContext value={session}>
               {session.household ? (
                 <HouseholdContext value={session.household}>
-                  <HouseholdNavigator />
+                  <HouseholdNavigator recipeLink={recipeLink} />
                 </HouseholdContext>
               ) : (
                 <CreateOrJoinScreen key={inviteCode} inviteCode={inviteCode} />

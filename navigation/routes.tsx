@@ -16,6 +16,10 @@ import MoreScreen from '../screens/more/MoreScreen';
 import NotificationSettingsScreen from '../screens/notifications/NotificationSettingsScreen';
 import PremiumScreen from '../screens/plan/PremiumScreen';
 import SubscriptionScreen from '../screens/plan/SubscriptionScreen';
+import NewRecipeScreen from '../screens/recipes/NewRecipeScreen';
+import RecipeEditorScreen from '../screens/recipes/RecipeEditorScreen';
+import RecipeImportScreen from '../screens/recipes/RecipeImportScreen';
+import RecipeScreen from '../screens/recipes/RecipeScreen';
 import RecipesScreen from '../screens/recipes/RecipesScreen';
 import ShoppingScreen from '../screens/shopping/ShoppingScreen';
 import SnoozeScreen from '../screens/tasks/SnoozeScreen';
@@ -53,6 +57,7 @@ export const rootStack = createStackNavigator({
     Maintenance: MaintenanceScreen,
     Members: MembersScreen,
     NotificationSettings: NotificationSettingsScreen,
+    Recipe: RecipeScreen,
     Subscription: SubscriptionScreen,
     TaskHistory: TaskHistoryScreen,
   },
@@ -62,7 +67,10 @@ export const rootStack = createStackNavigator({
       screens: {
         CardEditor: CardEditorScreen,
         Invite: InviteScreen,
+        NewRecipe: NewRecipeScreen,
         Premium: PremiumScreen,
+        RecipeEditor: RecipeEditorScreen,
+        RecipeImport: RecipeImportScreen,
         Snooze: SnoozeScreen,
         TaskEditor: TaskEditorScreen,
       },

@@ -2,6 +2,7 @@ import { ApiUser } from '../server/apiUser';
 import type { DevServer } from '../server/devServer';
 import { seedDemoCards } from './cards';
 import type { DemoFamily } from './family';
+import { seedDemoRecipes } from './recipes';
 import { seedDemoTasks } from './tasks';
 
 export const DEMO_LOGINS = { owner: 'maya@example.com', adult: 'sam@example.com', child: 'leo@example.com' };
@@ -9,6 +10,7 @@ export const DEMO_LOGINS = { owner: 'maya@example.com', adult: 'sam@example.com'
 export async function seedDemoContent(family: DemoFamily): Promise<void> {
   await seedDemoTasks(family);
   await seedDemoCards(family);
+  await seedDemoRecipes(family);
 }
 
 /** Builds a lived-in household through the public API, once for each database. */

@@ -10,6 +10,8 @@ import { createSmtpMailer } from '../../server/mail/smtpMailer';
 import { loadSettings, type Environment } from '../../server/settings';
 import { createHttpSmsSender } from '../../server/sms/httpSmsSender';
 import { startServer, type RunningServer } from '../../server/startServer';
+import { readDevProof } from '../devProof';
+import { addSampleSite } from '../samples/sampleSite';
 import { createGoogleSignInRouter, DEV_GOOGLE_KEYS_PATH, DEV_GOOGLE_SIGN_IN_CLIENT_ID } from './googleSignIn';
 import { startMailbox, type Mailbox } from './mailbox';
 import { createSmsGatewayRouter, DEV_SMS_PATH } from './smsGateway';
@@ -55,9 +57,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     mailer: createSmtpMailer(settings),
     smsSender: createHttpSmsSender(settings),
     verifyGoogleIdToken: createGoogleIdTokenVerifier(settings, url + DEV_GOOGLE_KEYS_PATH),
-    fetchPublicResource: createResourceFetcher(),
+    verifyPurchase: async (proof) => readDevProof(proof),
     getNow: () => new Date().toISOString(),
     ...options.dependencies,
+    fetchPublicResource: addSampleSite(options.dependencies?.fetchPublicResource ?? createResourceFetcher()),
   };
 
   const server = await startServer(dependencies, (app) => {

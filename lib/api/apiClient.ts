@@ -15,6 +15,7 @@ export class NetworkError extends Error {
 }
 
 export interface RequestOptions {
+  /** An ArrayBuffer is sent as it is, and anything else as JSON. */
   body?: unknown;
   query?: Record<string, string>;
   timeoutMs?: number;
@@ -52,19 +53,29 @@ export class ApiClient {
     throw error;
   }
 
-  private async fetchJson(method: Method, path: string, { body, query, signal, timeoutMs }: RequestOptions) {
-    const { baseUrl, fetch, token, getLanguage } = this.options;
+  buildUrl(path: string, query?: Record<string, string>): string {
+    return this.options.baseUrl + path + (query ? `?${new URLSearchParams(query)}` : '');
+  }
+
+  buildHeaders(): Record<string, string> {
+    const { token, getLanguage } = this.options;
     const headers: Record<string, string> = {};
     if (token) headers.Authorization = `Bearer ${token}`;
     if (getLanguage) headers['Accept-Language'] = getLanguage();
-    if (body !== undefined) headers['Content-Type'] = 'application/json';
-    const url = baseUrl + path + (query ? `?${new URLSearchParams(query)}` : '');
+    return headers;
+  }
+
+  private async fetchJson(method: Method, path: string, { body, query, signal, timeoutMs }: RequestOptions) {
+    const { fetch } = this.options;
+    const headers = this.buildHeaders();
+    const isBinary = body instanceof ArrayBuffer;
+    if (body !== undefined) headers['Content-Type'] = isBinary ? 'application/octet-stream' : 'application/json';
     const timeoutSignal = AbortSignal.timeout(timeoutMs ?? REQUEST_TIMEOUT_MS);
     try {
-      const response = await fetch(url, {
+      const response = await fetch(this.buildUrl(path, query), {
         method,
         headers,
-        body: JSON.stringify(body),
+        body: isBinary ? body : JSON.stringify(body),
         signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
       });
       const reply: unknown = await response.json();

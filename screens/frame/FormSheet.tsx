@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { layout } from '../../constants/layout';
 import { useConfirm } from '../../contexts/DialogContext';
@@ -18,6 +19,8 @@ interface FormSheetProps {
   onSave: FormAction;
   onDelete?: FormAction;
   saveLabel?: string;
+  /** Why the last save failed. It shows beside the buttons, wherever the form is scrolled to. */
+  saveError?: string;
 }
 
 /** A sheet route with Cancel, Delete and Save. It runs one action at a time, so a double tap saves once. */
@@ -27,6 +30,7 @@ export function FormSheet({
   onSave,
   onDelete,
   saveLabel,
+  saveError,
   children,
 }: PropsWithChildren<FormSheetProps>) {
   const navigation = useNavigation();
@@ -65,6 +69,11 @@ export function FormSheet({
 
   const footer = (
     <View style={layout.wrappingRow}>
+      {saveError !== undefined && (
+        <View style={styles.error}>
+          <Notice tone="danger" message={saveError} />
+        </View>
+      )}
       <Button
         variant="outlined"
         label={t('common.cancel')}
@@ -96,6 +105,7 @@ export function FormSheet({
 }
 
 const styles = StyleSheet.create({
+  error: { width: '100%' },
   secondaryButton: { flexGrow: 1 },
   saveButton: { flexGrow: 4, maxWidth: '100%' },
 });

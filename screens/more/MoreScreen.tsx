@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useCurrentMember } from '../../hooks/useHousehold';
 import { Screen } from '../frame/Screen';
+import { SubscriptionRow } from '../plan/SubscriptionRow';
 import { SignOutRow } from './SignOutRow';
 
 export default function MoreScreen() {
   const { navigate } = useNavigation();
   const { t } = useTranslation();
+  const isOwner = useCurrentMember().role === 'owner';
   return (
     <Screen emoji="⚙️" title={t('more.title')}>
       <ScrollBody>
@@ -22,6 +25,7 @@ export default function MoreScreen() {
           <ListRow emoji="🔔" title={t('reminders.settings.title')} onPress={() => navigate('NotificationSettings')} />
         </ListGroup>
         <ListGroup title={t('more.account')}>
+          {isOwner && <SubscriptionRow />}
           <SignOutRow />
         </ListGroup>
       </ScrollBody>

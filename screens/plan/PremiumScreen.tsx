@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Emoji } from '../../components/Emoji';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { layout } from '../../constants/layout';
 import type { PremiumFeature } from '../../domain/households/plan';
-import { useCurrentMember, useHousehold, useMemberProfile } from '../../hooks/useHousehold';
+import { useCurrentMember } from '../../hooks/useHousehold';
+import { AskOwnerNotice } from './AskOwnerNotice';
 import { PremiumBenefits } from './PremiumBenefits';
 
 /** The prompt that a free household meets at a premium feature. */
@@ -17,7 +17,6 @@ export default function PremiumScreen({ route }: StaticScreenProps<{ feature: Pr
   const navigation = useNavigation();
   const { t } = useTranslation();
   const isOwner = useCurrentMember().role === 'owner';
-  const owner = useMemberProfile(useHousehold().owner_id);
   const { feature } = route.params;
 
   const footer = (
@@ -28,7 +27,7 @@ export default function PremiumScreen({ route }: StaticScreenProps<{ feature: Pr
           onPress={() => navigation.dispatch(StackActions.replace('Subscription'))}
         />
       ) : (
-        <Notice message={t('plan.prompt.askOwner', { name: owner.display_name })} />
+        <AskOwnerNotice />
       )}
       <Button variant="link" label={t('plan.prompt.dismiss')} onPress={navigation.goBack} />
     </View>
