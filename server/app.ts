@@ -19,6 +19,9 @@ export function createApp(context: ServerContext): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+  for (const area of serverAreas) {
+    if (area.createUploadRouter) app.use(area.createUploadRouter(context));
+  }
   app.use(express.json({ limit: MAX_OPS_REQUEST_BYTES }));
 
   for (const area of serverAreas) {

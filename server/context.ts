@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import type { Capabilities } from '../domain/accounts/capabilities';
 import type { GoogleIdTokenVerifier } from './auth/googleIdToken';
 import type { PurchaseVerifier } from './billing/purchaseVerifier';
+import type { GoogleCalendarConfig } from './calendars/google/config';
 import type { ResourceFetcher } from './fetcher/resourceFetcher';
 import type { JobPlanner } from './jobs/jobRequest';
 import type { Mailer } from './mail/mailer';
@@ -24,6 +25,7 @@ export interface ServerDependencies {
   smsSender?: SmsSender;
   verifyGoogleIdToken?: GoogleIdTokenVerifier;
   verifyPurchase?: PurchaseVerifier;
+  googleCalendar?: GoogleCalendarConfig;
   /** The current time as an ISO timestamp. */
   getNow(): string;
 }
@@ -44,6 +46,8 @@ export type ServerContext = DatabaseContext & ServerDependencies;
 /** Everything that one feature adds to the server. */
 export interface ServerArea {
   createRouter?(context: ServerContext): Router;
+  /** Routes that parse their own JSON body, under their own size limit. */
+  createUploadRouter?(context: ServerContext): Router;
   createJobHandlers?(context: ServerContext): TaskList;
   cronItems?: CronItem[];
   planJobs?: JobPlanner;

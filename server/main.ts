@@ -1,4 +1,5 @@
 import { createGoogleIdTokenVerifier } from './auth/googleIdToken';
+import { createGoogleCalendarConfig } from './calendars/google/config';
 import { isDatabaseUnavailable } from './database/errors';
 import { createResourceFetcher } from './fetcher/resourceFetcher';
 import { createLogger } from './logger';
@@ -16,6 +17,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(settings),
     smsSender: createHttpSmsSender(settings),
     verifyGoogleIdToken: createGoogleIdTokenVerifier(settings),
+    googleCalendar: createGoogleCalendarConfig(settings),
     fetchPublicResource: createResourceFetcher(),
     getNow: () => new Date().toISOString(),
   });

@@ -43,6 +43,8 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
   SMS_URL: secureUrlSchema.optional(),
   SMS_TOKEN: z.string().optional(),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
   GOOGLE_SIGN_IN_CLIENT_IDS: listSchema.default([]),
 });
 

@@ -12,6 +12,11 @@ import { createHttpSmsSender } from '../../server/sms/httpSmsSender';
 import { startServer, type RunningServer } from '../../server/startServer';
 import { readDevProof } from '../devProof';
 import { addSampleSite } from '../samples/sampleSite';
+import {
+  createLocalGoogleCalendar,
+  DEV_GOOGLE_CALENDAR_SETTINGS,
+  type LocalGoogleCalendar,
+} from './googleCalendar/localGoogleCalendar';
 import { createGoogleSignInRouter, DEV_GOOGLE_KEYS_PATH, DEV_GOOGLE_SIGN_IN_CLIENT_ID } from './googleSignIn';
 import { startMailbox, type Mailbox } from './mailbox';
 import { createSmsGatewayRouter, DEV_SMS_PATH } from './smsGateway';
@@ -31,6 +36,7 @@ export interface DevServerOptions {
 export interface DevServer extends RunningServer {
   url: string;
   mailbox: Mailbox;
+  google: LocalGoogleCalendar;
 }
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -49,8 +55,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     PORT: String(port),
     SMS_URL: url + DEV_SMS_PATH,
     GOOGLE_SIGN_IN_CLIENT_IDS: DEV_GOOGLE_SIGN_IN_CLIENT_ID,
+    ...DEV_GOOGLE_CALENDAR_SETTINGS,
     ...options.environment,
   });
+  const google = createLocalGoogleCalendar(settings, url);
   const dependencies: ServerDependencies = {
     settings,
     logger: createLogger('error'),
@@ -60,6 +68,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     verifyPurchase: async (proof) => readDevProof(proof),
     getNow: () => new Date().toISOString(),
     ...options.dependencies,
+    googleCalendar: google?.config,
     fetchPublicResource: addSampleSite(options.dependencies?.fetchPublicResource ?? createResourceFetcher()),
   };
 
@@ -68,6 +77,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     devApp.use(cors({ origin: LOOPBACK_ORIGIN, maxAge: 3600 }));
     devApp.get('/dev/mailbox', (request, response) => response.json(mailbox.listMessages(String(request.query.to))));
     devApp.use(createSmsGatewayRouter(mailbox), createGoogleSignInRouter());
+    if (google) devApp.use(google.router);
     if (webAppUrl) devApp.get('/join/:code', (request, response) => response.redirect(webAppUrl + request.path));
     return devApp.use(app);
   });
@@ -76,6 +86,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...server,
     url,
     mailbox,
+    google,
     async stop() {
       await server.stop();
       await mailbox.close();

@@ -12,6 +12,19 @@ import type { CalendarEvent, EventTimes } from './types';
 
 export const TIME_FIELDS = ['start_at', 'end_at', 'all_day'] as const;
 
+export const EVENT_DEFAULTS = {
+  source_id: null,
+  external_id: null,
+  all_day: false,
+  color: null,
+  is_busy: true,
+  recurrence_rule: null,
+  repeat_until: null,
+  skipped_dates: [],
+  replaced_occurrence: null,
+  deleted_at: null,
+} satisfies Partial<CalendarEvent>;
+
 const IMPORTED_EVENT_FIELDS = ['id', 'color', 'member_ids'];
 
 function assertValidTimes({ start_at: startAt, end_at: endAt, all_day: isAllDay }: EventTimes): void {
@@ -28,16 +41,7 @@ export function insertEvent(payload: OpPayload, context: OpContext): void {
   const fields = parseInput(newEventSchema, payload);
   const event: CalendarEvent = {
     ...createBaseRow(payload.id, household.id, stamp),
-    source_id: null,
-    external_id: null,
-    all_day: false,
-    color: null,
-    is_busy: true,
-    recurrence_rule: null,
-    repeat_until: null,
-    skipped_dates: [],
-    replaced_occurrence: null,
-    deleted_at: null,
+    ...EVENT_DEFAULTS,
     ...fields,
     member_ids: resolveMemberIds(fields.member_ids ?? [], context),
   };

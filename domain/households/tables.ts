@@ -1,3 +1,4 @@
+import { moveSeriesToTimeZone } from '../calendars/occurrences';
 import { assertAllowed, parseInput } from '../errors';
 import type { OpPayload } from '../sync/protocol';
 import { mergeFields } from '../sync/row';
@@ -25,7 +26,9 @@ function updateHousehold(payload: OpPayload, { store, actor, stamp }: OpContext)
   const household = requireRow(store, 'households', payload.id);
   const updated = mergeFields(household, parseInput(householdChangesSchema, payload), stamp);
   store.put('households', updated);
-  if (updated.time_zone !== household.time_zone) moveRepeatsToTimeZone(store, household.time_zone, updated.time_zone);
+  if (updated.time_zone === household.time_zone) return;
+  moveRepeatsToTimeZone(store, household.time_zone, updated.time_zone);
+  moveSeriesToTimeZone(store, household.time_zone, updated.time_zone);
 }
 
 /** Adds a child who has no account. Everyone else joins by invite. */

@@ -55,7 +55,7 @@ create index on events (replaced_occurrence) where replaced_occurrence is not nu
 
 create table google_connections (
   account_id uuid primary key references google_accounts on delete cascade,
-  encrypted_tokens text not null,
+  encrypted_refresh_token text not null,
   -- Consecutive temporary failures, and the end of the back-off that they caused.
   failure_count integer not null default 0,
   retry_at timestamptz,
