@@ -42,6 +42,7 @@ export function formatIngredientLines(ingredients: IngredientLine[]): string[] {
 
 /** The first number in text such as "Serves 4-6". Zero when there is none, or when it is a fraction. */
 export function findServingCount(text: string): number {
-  const [, whole = '0', fraction] = /(-?\d+)([.,]\d*[1-9]|[/⁄])?/.exec(text.normalize('NFKC')) ?? [];
+  const [, whole = '0', fraction] =
+    /(^-\d+|\d+)([.,](?:\d?[1-9]|\d{3})|(?: \d)?[/⁄])?/.exec(text.normalize('NFKC')) ?? [];
   return fraction ? 0 : Number(whole);
 }

@@ -16,7 +16,10 @@ function trimPunctuation(word: string): string {
 
 /** The distinct links in pasted text. A bare domain counts only when no link has a scheme. */
 function listWebLinks(text: string): string[] {
-  const words = normalizeLine(text).split(/[ <>"“”‘«»]/);
+  const line = normalizeLine(text);
+  // With no sentence around it, a link's last character is its own.
+  if (/^https?:\/\/\S+$/i.test(line) && URL.canParse(line)) return [new URL(line).href];
+  const words = line.split(/[ <>"“”‘«»]/);
   const explicitLinks = words.flatMap((word) => /https?:\/\/.*/i.exec(word)?.[0] ?? []).map(trimPunctuation);
   const bareLinks = words.map(trimPunctuation).filter((word) => isFQDN(word.split(/[/?#]|:\d/, 1)[0] ?? ''));
   const bareLinksWithPath = bareLinks.filter((word) => word.includes('/'));

@@ -1,5 +1,7 @@
-// A number that stands alone or starts a word, unlike those in "PEG-40" and "B12".
-const AMOUNT_PATTERN = /(^|[\s(:])\p{N}/u;
+// A number that stands alone or starts a word, unlike those in "PEG-40", "B12" and an index's "Chicken (120)".
+const AMOUNT_PATTERN = /(^|[\s:]|\((?!\d+\)))\p{N}/u;
+const METRIC_MEASURE_PATTERN = /\p{N} ?(k?g|gr|gram(me)?s?|[mcd]?l|lit(er|re)s?|к?г|мл|克)(?!\p{L})/iu;
+const KITCHEN_MEASURE_PATTERN = /\p{N} ?(tsp|tbsp?|teaspoons?|tablespoons?|cups?|EL|TL)\b/iu;
 const SERVING_WORDS =
   'servings?|portions?|portionen|portioner|porsjoner|porzioni|porciones|porções|persone|personen|personer|personnes|personas|people';
 const YIELD_PATTERN = new RegExp(
@@ -14,6 +16,15 @@ export function hasAmount(line: string): boolean {
 
 export function startsWithAmount(line: string): boolean {
   return /^[^\p{L}\p{N}]{0,3}\p{N}/u.test(line);
+}
+
+/** Whether `line` measures in spoons or cups. */
+export function hasKitchenMeasure(line: string): boolean {
+  return KITCHEN_MEASURE_PATTERN.test(line);
+}
+
+export function hasMeasure(line: string): boolean {
+  return hasKitchenMeasure(line) || METRIC_MEASURE_PATTERN.test(line);
 }
 
 /** The part of `line` that gives a yield, such as "Serves 4". */

@@ -11,12 +11,12 @@ import {
   type IngredientLine,
 } from '../../../domain/recipes/lines';
 import { MAX_LINE_COUNT, MAX_SERVINGS, MAX_TITLE_LENGTH } from '../../../domain/recipes/limits';
-import { parseHtml } from './html';
 import { readJsonLdRecipes } from './jsonLd';
 import { fillMissingParts, mergeSources } from './mergeSources';
 import { readMicrodataRecipes } from './microdata';
+import { parseHtml } from './parseHtml';
 import type { PageRecipe } from './types';
-import { readVisibleRecipe } from './visibleRecipe';
+import { isConvincingRecipe, readVisibleRecipe } from './visibleRecipe';
 
 interface FetchedPage {
   body: Uint8Array;
@@ -59,9 +59,7 @@ function findRecipe(html: string): PageRecipe | undefined {
     (read) => pickMainRecipe(read(elements)) ?? [],
   );
   const hasMarkupContent = markupSources.some(({ ingredients, steps }) => ingredients.length + steps.length > 0);
-  // Where no markup vouches for the page, only a whole recipe counts as one.
-  const hasVisibleContent = visible.ingredients.length > 0 && visible.steps.length > 0;
-  if (!hasMarkupContent && !hasVisibleContent) return undefined;
+  if (!hasMarkupContent && !isConvincingRecipe(visible)) return undefined;
   return markupSources.length > 0 ? mergeSources(markupSources.reduce(fillMissingParts), visible) : visible;
 }
 

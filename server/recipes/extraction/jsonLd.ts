@@ -3,7 +3,8 @@ import { attempt, isPlainObject, trimEnd } from 'es-toolkit';
 import { DomUtils } from 'htmlparser2';
 import { jsonrepair } from 'jsonrepair';
 
-import { splitMarkupText } from './html';
+import { isJsonLdScript } from './parseHtml';
+import { splitMarkupText } from './textLines';
 import type { PageRecipe } from './types';
 
 type JsonNode = Record<string, unknown>;
@@ -65,7 +66,7 @@ function readRecipeNode(node: JsonNode, nodesById: Map<unknown, JsonNode>): Page
 
 export function readJsonLdRecipes(elements: Element[]): PageRecipe[] {
   const nodes = elements
-    .filter(({ name, attribs }) => name === 'script' && /ld\+json/i.test(attribs.type ?? ''))
+    .filter(isJsonLdScript)
     .flatMap((script) => listNodes(parseBlock(DomUtils.textContent(script))));
   // An object that holds only `@id` is a reference to the node with that id.
   const definitions = nodes.filter((node) => '@id' in node && Object.keys(node).length > 1);

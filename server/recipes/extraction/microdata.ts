@@ -1,6 +1,6 @@
 import { isTag, type Element } from 'domhandler';
 
-import { listTexts, splitMarkupText } from './html';
+import { listTexts, splitMarkupText } from './textLines';
 import type { PageRecipe } from './types';
 
 /** The outermost elements that carry one of `names`, leaving out the properties of nested items. */

@@ -1,10 +1,11 @@
 import type { Element, ParentNode } from 'domhandler';
-import { dropWhile, sumBy, takeWhile } from 'es-toolkit';
+import { dropWhile, sumBy, takeWhile, uniqWith } from 'es-toolkit';
+import { DomUtils } from 'htmlparser2';
 
 import { isGroupHeading } from '../../../domain/recipes/lines';
 import { findYieldText, hasAmount, startsWithAmount } from './amounts';
-import { getHeadingLevel, listTextLines, type TextLine } from './html';
 import { classifyLabel, type SectionKind } from './sectionLabels';
+import { getHeadingLevel, listTextLines, listTexts, type TextLine } from './textLines';
 
 export interface PageLine extends TextLine {
   /** The position among the page's lines. */
@@ -43,6 +44,11 @@ function isProse({ text }: PageLine): boolean {
   return isSentence || text.length > MAX_INGREDIENT_LENGTH;
 }
 
+function isLink({ text, block }: PageLine): boolean {
+  const anchor = DomUtils.findOne(({ name }) => name === 'a', block);
+  return anchor !== null && listTexts(anchor).join(' ') === text;
+}
+
 export function countLeadingAmounts(lines: PageLine[]): number {
   return lines.filter(({ text }) => startsWithAmount(text)).length;
 }
@@ -62,7 +68,7 @@ function selectIngredients(lines: PageLine[]): PageLine[] {
   const isList = listItems.length >= 2 && countLeadingAmounts(listItems) >= countLeadingAmounts(paragraphs);
   const candidates = isList ? listItems : paragraphs;
   const amountCount = candidates.filter(({ text }) => hasAmount(text)).length;
-  return amountCount >= Math.max(2, candidates.length / 3) ? candidates : [];
+  return amountCount >= Math.max(2, candidates.length / 3) && !candidates.every(isLink) ? candidates : [];
 }
 
 function selectSteps(lines: PageLine[]): PageLine[] {
@@ -105,16 +111,19 @@ export function listLabelledSections(section: RecipeSection, page: Page): PageLi
     .filter((content) => content.length > 0);
 }
 
+function areSiblingsOfOneClass(first: Element, second: Element): boolean {
+  return first.parent === second.parent && first.attribs.class === second.attribs.class;
+}
+
 /** The content of each element whose class or id names the section. Siblings of one class form one section. */
 export function listNamedSections(section: RecipeSection, { lines, elements }: Page): PageLine[][] {
-  return elements
+  const containers = elements
     .filter(({ attribs }) => CONTAINER_PATTERNS[section].test(`${attribs.class} ${attribs.id}`))
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map((element) => {
-      const isPart = (other: Element) =>
-        other === element ||
-        (other.parent === element.parent && 'class' in other.attribs && other.attribs.class === element.attribs.class);
-      const blocks = new Set(elements.filter(isPart).flatMap((part) => listTextLines(part).map(({ block }) => block)));
+    .slice(0, MAX_SECTION_LINE_COUNT);
+  return uniqWith(containers.slice(0, MAX_CANDIDATE_COUNT), areSiblingsOfOneClass)
+    .map((container) => {
+      const parts = containers.filter((other) => areSiblingsOfOneClass(container, other));
+      const blocks = new Set(parts.flatMap(listTextLines).map(({ block }) => block));
       return lines.filter(({ block }) => blocks.has(block));
     })
     .filter((containerLines) => containerLines.every(({ label = section }) => label === section))

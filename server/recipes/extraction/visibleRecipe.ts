@@ -1,8 +1,9 @@
 import type { Document, Element, ParentNode } from 'domhandler';
 import { maxBy } from 'es-toolkit';
 
-import { findYieldText } from './amounts';
-import { listTexts, splitMarkupText } from './html';
+import { LANGUAGES } from '../../../domain/languages';
+import { guessAisle } from '../../../domain/shopping/aisles';
+import { findYieldText, hasKitchenMeasure, hasMeasure, startsWithAmount } from './amounts';
 import {
   countLeadingAmounts,
   listLabelledSections,
@@ -13,9 +14,10 @@ import {
   type Page,
   type PageLine,
 } from './sections';
+import { listTexts, splitMarkupText } from './textLines';
 import type { PageRecipe } from './types';
 
-const KITCHEN_MEASURE_PATTERN = /^\p{N}[\p{N}/., –-]{0,8}(tsp|tbsp?|teaspoons?|tablespoons?|cups?|EL|TL)\b/iu;
+const NON_FOOD_AISLES = ['Household', 'Other'];
 
 function readMetaContent(elements: Element[], property: string): string {
   const meta = elements.find(({ name, attribs }) => name === 'meta' && (attribs.property ?? attribs.name) === property);
@@ -47,7 +49,7 @@ function listMeasuredLists({ lines }: Page): PageLine[][] {
     itemsByList.set(line.block.parent, items);
   }
   return [...itemsByList.values()]
-    .filter((items) => items.filter(({ text }) => KITCHEN_MEASURE_PATTERN.test(text)).length >= 2)
+    .filter((items) => items.filter(({ text }) => startsWithAmount(text) && hasKitchenMeasure(text)).length >= 2)
     .map((items) => selectContent('ingredients', items));
 }
 
@@ -86,4 +88,12 @@ export function readVisibleRecipe(document: Document, elements: Element[]): Page
     steps: findSteps(page, ingredients.at(-1)).map(({ text }) => text),
     imageUrl: readMetaContent(elements, 'og:image'),
   };
+}
+
+/** Whether visible text that no markup vouches for is a whole recipe, and for food rather than, say, a shelf. */
+export function isConvincingRecipe({ ingredients, steps }: PageRecipe): boolean {
+  const namesFood = (line: string) =>
+    LANGUAGES.some((language) => !NON_FOOD_AISLES.includes(guessAisle(line, language)));
+  const foodLineCount = ingredients.filter((line) => hasMeasure(line) || namesFood(line)).length;
+  return steps.length > 0 && foodLineCount > ingredients.length / 5;
 }

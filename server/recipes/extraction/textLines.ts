@@ -1,11 +1,11 @@
-import { DomHandler, isTag, isText, type AnyNode, type Document, type Element, type ParentNode } from 'domhandler';
+import { isTag, isText, type AnyNode, type Element, type ParentNode } from 'domhandler';
 import { partition } from 'es-toolkit';
-import { Parser } from 'htmlparser2';
 
-import { DomainError } from '../../../domain/errors';
 import { normalizeLine } from '../../../domain/input/text';
+import { parseHtml } from './parseHtml';
 
-const MAX_NESTING_DEPTH = 1000;
+/** A longer run of text is embedded data rather than prose. */
+const MAX_LINE_LENGTH = 100_000;
 
 const createTagSet = (names: string) => new Set(names.split(' '));
 const SKIPPED_TAGS = createTagSet('script style noscript svg iframe button select textarea nav figcaption video title');
@@ -23,21 +23,6 @@ export interface TextLine {
   /** The block that holds the line. */
   block: ParentNode;
   isListItem: boolean;
-}
-
-class DepthLimitedHandler extends DomHandler {
-  override onopentag(name: string, attributes: Record<string, string>): void {
-    if (this.tagStack.length > MAX_NESTING_DEPTH) {
-      throw new DomainError(422, 'document_too_complex', `Elements nest more than ${MAX_NESTING_DEPTH} deep`);
-    }
-    super.onopentag(name, attributes);
-  }
-}
-
-export function parseHtml(html: string): Document {
-  const handler = new DepthLimitedHandler();
-  new Parser(handler).end(html);
-  return handler.root;
 }
 
 /** 1 to 6, or undefined for a block that is not a heading. */
@@ -64,7 +49,7 @@ export function listTextLines(root: ParentNode): TextLine[] {
   let pendingText = '';
 
   function endLine(block: ParentNode, isListItem: boolean): void {
-    const text = pendingText.trim() && normalizeLine(pendingText);
+    const text = pendingText.length <= MAX_LINE_LENGTH && pendingText.trim() && normalizeLine(pendingText);
     if (text) lines.push({ text, block, isListItem });
     pendingText = '';
   }
