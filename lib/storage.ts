@@ -10,9 +10,13 @@ export interface KeyValueStorage {
   multiRemove(keys: string[]): Promise<void>;
 }
 
+export function getUserKeyPrefix(userId: string): string {
+  return `user/${userId}/`;
+}
+
 /** Every key that holds a household's data starts with this, so that one account never reads another's. */
 export function getHouseholdKeyPrefix(userId: string, householdId: string): string {
-  return `user/${userId}/household/${householdId}/`;
+  return `${getUserKeyPrefix(userId)}household/${householdId}/`;
 }
 
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {

@@ -4,6 +4,7 @@ import { calendarArea } from './calendars/area';
 import type { ServerArea } from './context';
 import { householdArea } from './households/area';
 import { mediaArea } from './media/area';
+import { privacyArea } from './privacy/area';
 import { recipeArea } from './recipes/area';
 import { reminderArea } from './reminders/area';
 import { syncArea } from './sync/area';
@@ -13,6 +14,7 @@ export const serverAreas: ServerArea[] = [
   syncArea,
   authArea,
   householdArea,
+  privacyArea,
   taskArea,
   reminderArea,
   recipeArea,

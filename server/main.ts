@@ -1,6 +1,6 @@
 import { createGoogleIdTokenVerifier } from './auth/googleIdToken';
 import { createGoogleCalendarConfig } from './calendars/google/config';
-import { isDatabaseUnavailable } from './database/errors';
+import { exitWithError } from './exitWithError';
 import { createResourceFetcher } from './fetcher/resourceFetcher';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtpMailer';
@@ -25,9 +25,4 @@ async function main(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
 }
 
-main().catch((error: Error) => {
-  console.error(
-    isDatabaseUnavailable(error) ? `Cannot reach the database at DATABASE_URL: ${error.message}` : error.message,
-  );
-  process.exit(1);
-});
+main().catch(exitWithError);

@@ -28,7 +28,7 @@ const trustProxySchema = z.union(
   'must be the number of proxies, or a list of their addresses or subnets',
 );
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z

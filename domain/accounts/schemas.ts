@@ -1,6 +1,7 @@
 import isEmail from 'validator/lib/isEmail';
 import { z } from 'zod';
 
+import { parseInput } from '../errors';
 import { createLineSchema } from '../input/schemas';
 import { createPhoneSchema, formatPhoneNumber } from './phoneNumber';
 
@@ -28,6 +29,11 @@ export const signInAddressSchema = z
 
 /** Holds exactly one of `email` and `phone`. */
 export type SignInAddress = z.infer<typeof signInAddressSchema>;
+
+/** For text that may be either an email address or a phone number. */
+export function parseSignInAddress(text: string): SignInAddress {
+  return parseInput(signInAddressSchema, { [text.includes('@') ? 'email' : 'phone']: text });
+}
 
 export function formatSignInAddress({ email, phone }: SignInAddress): string {
   return email ?? formatPhoneNumber(phone ?? '');

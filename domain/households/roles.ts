@@ -14,6 +14,17 @@ export function canEditProfile(actor: Member, member: Member): boolean {
   return actor.id === member.id || (isAdult(actor) && !hasAccount(member));
 }
 
+export type MemberAction = 'promote' | 'demote' | 'transfer' | 'remove' | 'removeChild' | 'leave';
+
+/** The changes of role and membership to offer `actor` for `member`. */
+export function listMemberActions(actor: Member, member: Member): MemberAction[] {
+  const isOwner = actor.role === 'owner';
+  if (actor.id === member.id) return isOwner ? [] : ['leave'];
+  if (!isOwner) return [];
+  if (!hasAccount(member)) return ['removeChild'];
+  return isAdult(member) ? ['demote', 'transfer', 'remove'] : ['promote', 'remove'];
+}
+
 /** `action` completes the message, as in "create tasks". */
 export function assertAdult(member: Pick<Member, 'role'>, action: string): void {
   assertAllowed(isAdult(member), `Role child is not allowed to ${action}`);

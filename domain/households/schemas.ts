@@ -47,7 +47,9 @@ export function createDeletionSchema(householdName: string) {
 
 export const acceptInviteSchema = z.object({ code: inviteCodeSchema, display_name: displayNameSchema });
 
-export const householdChangesSchema = z.object({ name: householdNameSchema, time_zone: timeZoneSchema }).partial();
+export const householdSettingsSchema = z.object({ name: householdNameSchema, time_zone: timeZoneSchema });
+
+export const householdChangesSchema = householdSettingsSchema.partial();
 
 export const memberProfileSchema = z.object({ display_name: displayNameSchema, color: colorSchema });
 

@@ -4,10 +4,11 @@ import { isEqual } from 'es-toolkit';
 import { accountSchema, type Account, type SignInResponse } from '../../domain/accounts/schemas';
 import type { DomainError } from '../../domain/errors';
 import { ApiClient } from '../api/apiClient';
+import { getLanguage } from '../format/language';
 import { Observable } from '../observable';
 import { reportError } from '../reportError';
 import type { Services } from '../services';
-import { listKeys, parseStoredJson, removeKeys } from '../storage';
+import { getHouseholdKeyPrefix, getUserKeyPrefix, listKeys, parseStoredJson, removeKeys } from '../storage';
 import { getQueueKeyPrefix } from '../sync/opQueue';
 import { HouseholdSession } from './householdSession';
 
@@ -16,6 +17,8 @@ export interface SignedInState {
   account: Account;
   api: ApiClient;
   household: HouseholdSession | null;
+  /** True after the user left, was removed, or the household was deleted. */
+  hasLostHousehold: boolean;
 }
 
 export type SessionState = { status: 'loading' | 'storageError' | 'signedOut' } | SignedInState;
@@ -30,7 +33,7 @@ export class SessionManager {
   private readonly mutex = new Mutex();
 
   constructor(private readonly services: Services) {
-    this.publicApi = new ApiClient({ baseUrl: services.apiUrl, fetch: services.fetch });
+    this.publicApi = new ApiClient({ baseUrl: services.apiUrl, fetch: services.fetch, getLanguage });
   }
 
   /** Opens the stored session without touching the network. Does nothing once that has succeeded. */
@@ -43,8 +46,10 @@ export class SessionManager {
         // The iOS keychain outlives an uninstall, so a token with no stored account is a leftover.
         if (!account) await tokenStore.clear();
         const token = account && (await tokenStore.read());
-        if (account && token) await this.openAccount(account, this.createAuthorizedApi(token));
-        else this.state.setValue({ status: 'signedOut' });
+        if (account && token) return await this.openAccount(account, this.createAuthorizedApi(token));
+        // The app was killed while it was signing out.
+        if (account) await this.forgetAccount(account);
+        this.state.setValue({ status: 'signedOut' });
       } catch (error) {
         reportError(error);
         this.state.setValue({ status: 'storageError' });
@@ -54,6 +59,8 @@ export class SessionManager {
 
   signIn({ token, account }: SignInResponse): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      // Drops the queue of a household that the user left while signed out.
+      await this.eraseUserData(account.user_id, account.membership?.household_id);
       await this.services.storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
       await this.services.tokenStore.write(token);
       await this.openAccount(account, this.createAuthorizedApi(token));
@@ -68,13 +75,15 @@ export class SessionManager {
     await this.mutex.runExclusive(async () => {
       const current = this.getSignedInState();
       if (current?.api !== api || isEqual(account, current.account)) return;
-      await this.services.storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
-      if (isEqual(account.membership, current.account.membership)) {
-        this.state.setValue({ ...current, account });
-      } else {
-        await this.eraseHousehold(current.household, { keepQueue: false });
-        await this.openAccount(account, api);
+      const isSameMembership = isEqual(account.membership, current.account.membership);
+      if (!isSameMembership) {
+        // Erased before the new account is stored, so that a kill in between repeats the erasure.
+        await current.household?.close();
+        await this.eraseUserData(account.user_id);
       }
+      await this.services.storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+      if (isSameMembership) this.state.setValue({ ...current, account });
+      else await this.openAccount(account, api, { hasLostHousehold: account.membership === null });
     });
   }
 
@@ -84,6 +93,15 @@ export class SessionManager {
     if (!api) return;
     await this.closeAccount(api);
     api.request('POST', '/auth/sign-out').catch(reportError);
+  }
+
+  /** Deletes the account on the server, and then all of its data on this phone, unsent edits included. */
+  async deleteAccount(): Promise<void> {
+    const current = this.getSignedInState();
+    if (!current) return;
+    await current.api.request('DELETE', '/me');
+    await this.closeAccount(current.api);
+    await this.eraseUserData(current.account.user_id);
   }
 
   getSignedInState(): SignedInState | undefined {
@@ -100,12 +118,13 @@ export class SessionManager {
       baseUrl: this.services.apiUrl,
       fetch: this.services.fetch,
       token,
+      getLanguage,
       onError: handleError,
     });
     return api;
   }
 
-  private async openAccount(account: Account, api: ApiClient): Promise<void> {
+  private async openAccount(account: Account, api: ApiClient, { hasLostHousehold = false } = {}): Promise<void> {
     const household =
       account.membership &&
       (await HouseholdSession.open({
@@ -116,7 +135,7 @@ export class SessionManager {
         memberId: account.membership.member_id,
         onMemberChange: () => void this.refreshAccount().catch(reportError),
       }));
-    this.state.setValue({ status: 'signedIn', account, api, household });
+    this.state.setValue({ status: 'signedIn', account, api, household, hasLostHousehold });
   }
 
   private closeAccount(api: ApiClient): Promise<void> {
@@ -126,21 +145,22 @@ export class SessionManager {
       if (current?.api !== api) return;
       await this.services.tokenStore.clear();
       this.state.setValue({ status: 'signedOut' });
-      await this.eraseHousehold(current.household, { keepQueue: true });
-      await this.services.storage.removeItem(ACCOUNT_KEY);
+      await current.household?.close();
+      await this.forgetAccount(current.account);
     });
   }
 
-  private async eraseHousehold(
-    household: HouseholdSession | null,
-    { keepQueue }: { keepQueue: boolean },
-  ): Promise<void> {
-    if (!household) return;
-    await household.close();
+  private async forgetAccount({ user_id, membership }: Account): Promise<void> {
+    await this.eraseUserData(user_id, membership?.household_id);
+    await this.services.storage.removeItem(ACCOUNT_KEY);
+  }
+
+  /** Erases all that is stored for the user, except the unsent edits to the household `keptQueueHouseholdId`. */
+  private async eraseUserData(userId: string, keptQueueHouseholdId?: string): Promise<void> {
     const { storage } = this.services;
-    const keys = await listKeys(storage, household.keyPrefix);
-    const queueKeyPrefix = getQueueKeyPrefix(household.keyPrefix);
-    await removeKeys(storage, keepQueue ? keys.filter((key) => !key.startsWith(queueKeyPrefix)) : keys);
+    const keys = await listKeys(storage, getUserKeyPrefix(userId));
+    const keptPrefix = keptQueueHouseholdId && getQueueKeyPrefix(getHouseholdKeyPrefix(userId, keptQueueHouseholdId));
+    await removeKeys(storage, keptPrefix ? keys.filter((key) => !key.startsWith(keptPrefix)) : keys);
   }
 }
 

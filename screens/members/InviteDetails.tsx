@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { RequestStatus } from '../../components/RequestStatus';
 import { radii, spacing, type Colors } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStyles } from '../../contexts/ThemeContext';
-import { buildInviteLink } from '../../domain/households/invites';
+import { buildInviteLink, getInviteStatus } from '../../domain/households/invites';
 import type { Invite } from '../../domain/households/types';
 import { useHousehold } from '../../hooks/useHousehold';
+import { useRevokeInvite } from '../../hooks/useInvites';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../lib/format/dates';
 import { reportError } from '../../lib/reportError';
@@ -20,11 +23,17 @@ export function InviteDetails({ invite }: { invite: Invite }) {
   const household = useHousehold();
   const now = useNow();
   const link = buildInviteLink(apiUrl, invite.code);
+  const revocation = useRevokeInvite();
+  const revokeInvite = () => revocation.mutate(invite.id);
+  const status = revocation.isSuccess ? 'revoked' : getInviteStatus(invite, now);
 
   function shareInvite() {
     shareText(t('members.invite.message', { household: household.name, link, code: invite.code })).catch(reportError);
   }
 
+  if (status !== 'pending') {
+    return <Notice tone={status === 'used' ? 'success' : 'neutral'} message={t(`members.invite.closed.${status}`)} />;
+  }
   return (
     <>
       <View style={styles.panel}>
@@ -42,6 +51,13 @@ export function InviteDetails({ invite }: { invite: Invite }) {
         {t('members.invite.validity', { when: formatDayAndTime(invite.expires_at, now) })}
       </AppText>
       <Button icon="share-outline" label={t('members.invite.share')} onPress={shareInvite} />
+      <RequestStatus request={revocation} onRetry={revokeInvite} />
+      <Button
+        variant="danger"
+        label={t('members.invite.revoke')}
+        isBusy={revocation.isPending}
+        onPress={revokeInvite}
+      />
     </>
   );
 }

@@ -2,80 +2,42 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
-import { RequestStatus } from '../../components/RequestStatus';
-import { Segments } from '../../components/Segments';
-import { acceptInviteSchema, createHouseholdSchema } from '../../domain/households/schemas';
-import { useEnterHousehold } from '../../hooks/useEnterHousehold';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { Notice } from '../../components/Notice';
+import { useSession } from '../../contexts/SessionContext';
 import { useSessionManager } from '../../hooks/useSessionManager';
-import { getDeviceTimeZone } from '../../lib/device/locale';
-import { codeInputStyle, OnboardingFrame } from './OnboardingFrame';
-
-const MODES = ['create', 'join'] as const;
+import { DeleteAccountForm } from '../privacy/DeleteAccountForm';
+import { CreateOrJoinForm } from './CreateOrJoinForm';
+import { OnboardingFrame } from './OnboardingFrame';
 
 export default function CreateOrJoinScreen({ inviteCode }: { inviteCode: string | null }) {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
-  const [mode, setMode] = useState<(typeof MODES)[number]>(inviteCode ? 'join' : 'create');
-  const isJoining = mode === 'join';
-  const defaultValues = { name: '', code: inviteCode ?? '', display_name: '', time_zone: getDeviceTimeZone() };
-  const { control, handleSubmit, clearErrors } = useSchemaForm<typeof defaultValues, Record<string, string>>(
-    isJoining ? acceptInviteSchema : createHouseholdSchema,
-    defaultValues,
-  );
-  const request = useEnterHousehold(isJoining ? '/invites/accept' : '/households');
-  const submit = handleSubmit((values) => request.mutate(values));
+  const { hasLostHousehold } = useSession();
+  const [isDeletingAccount, setIsDeletingAccount] = useState(false);
 
-  function handleModeChange(newMode: typeof mode) {
-    request.reset();
-    clearErrors();
-    setMode(newMode);
+  if (isDeletingAccount) {
+    return (
+      <OnboardingFrame
+        title={t('privacy.deleteAccount.title')}
+        subtitle={t('privacy.deleteAccount.confirmMessage')}
+        footerLinks={[]}
+      >
+        <DeleteAccountForm />
+        <Button variant="link" label={t('common.cancel')} onPress={() => setIsDeletingAccount(false)} />
+      </OnboardingFrame>
+    );
   }
-
   return (
     <OnboardingFrame
       title={t('onboarding.household.title')}
       subtitle={t('onboarding.household.subtitle')}
-      footerLinks={[{ label: t('more.signOut.action'), onPress: () => void sessionManager.signOut() }]}
+      footerLinks={[
+        { label: t('more.signOut.action'), onPress: () => void sessionManager.signOut() },
+        { label: t('privacy.deleteAccount.title'), onPress: () => setIsDeletingAccount(true) },
+      ]}
     >
-      <Segments
-        label={t('onboarding.household.title')}
-        segments={MODES.map((value) => ({ value, label: t(`onboarding.household.${value}.tab`) }))}
-        value={mode}
-        onChange={handleModeChange}
-      />
-      {isJoining ? (
-        <FormTextField
-          key="code"
-          control={control}
-          name="code"
-          label={t('onboarding.household.join.code')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          inputStyle={codeInputStyle}
-        />
-      ) : (
-        <FormTextField
-          key="name"
-          control={control}
-          name="name"
-          label={t('onboarding.household.create.name')}
-          placeholder={t('onboarding.household.create.placeholder')}
-          autoCapitalize="words"
-        />
-      )}
-      <FormTextField
-        control={control}
-        name="display_name"
-        label={t('onboarding.household.yourName')}
-        hint={t('onboarding.household.yourNameHint')}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        onSubmitEditing={submit}
-      />
-      <RequestStatus request={request} onRetry={submit} />
-      <Button label={t(`onboarding.household.${mode}.submit`)} isBusy={request.isPending} onPress={submit} />
+      {hasLostHousehold && <Notice message={t('onboarding.household.lost')} />}
+      <CreateOrJoinForm inviteCode={inviteCode} />
     </OnboardingFrame>
   );
 }

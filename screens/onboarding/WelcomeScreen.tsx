@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +5,8 @@ import { Button } from '../../components/Button';
 import { useServices } from '../../contexts/ServicesContext';
 import type { SignInAddress } from '../../domain/accounts/schemas';
 import { useCapabilities } from '../../hooks/useCapabilities';
+import { useOpenPrivacyPage } from '../../hooks/usePrivacy';
 import type { CodeChallenge } from '../../hooks/useSignIn';
-import { reportError } from '../../lib/reportError';
 import { AddressForm } from './AddressForm';
 import { CodeForm } from './CodeForm';
 import { GoogleButton } from './GoogleButton';
@@ -15,7 +14,8 @@ import { OnboardingFrame } from './OnboardingFrame';
 
 export default function WelcomeScreen({ hasInvite }: { hasInvite: boolean }) {
   const { t } = useTranslation();
-  const { apiUrl, pickGoogleAccount } = useServices();
+  const { pickGoogleAccount } = useServices();
+  const openPrivacyPage = useOpenPrivacyPage();
   const capabilities = useCapabilities();
   const [addressKind, setAddressKind] = useState<keyof SignInAddress>('email');
   const [typedAddress, setTypedAddress] = useState<SignInAddress>({});
@@ -31,9 +31,7 @@ export default function WelcomeScreen({ hasInvite }: { hasInvite: boolean }) {
     <OnboardingFrame
       title={t('onboarding.welcome.title')}
       subtitle={t(hasInvite ? 'onboarding.welcome.invited' : 'onboarding.welcome.tagline')}
-      footerLinks={[
-        { label: t('privacy.notice.title'), onPress: () => openURL(`${apiUrl}/privacy`).catch(reportError) },
-      ]}
+      footerLinks={[{ label: t('privacy.notice.title'), onPress: openPrivacyPage }]}
     >
       {challenge ? (
         <CodeForm challenge={challenge} onBack={() => setChallenge(null)} />

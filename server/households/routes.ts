@@ -8,12 +8,10 @@ import { createHouseholdSchema } from '../../domain/households/schemas';
 import { authenticateUser } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import { runSyncedTransaction } from '../sync/householdTransaction';
-import { createInviteRouter } from './inviteRoutes';
 import { assertUserHasNoHousehold } from './membership';
 
 export function createHouseholdRouter(context: ServerContext): Router {
   const router = Router();
-  router.use(createInviteRouter(context));
 
   router.post('/households', async (request, response) => {
     const { userId } = await authenticateUser(context, request);

@@ -51,8 +51,9 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
       return { owner, adult, child, timeZone: TIME_ZONE };
     },
 
-    async restart() {
+    async restart(whileStopped?: () => Promise<void>) {
       await devServer.stop();
+      await whileStopped?.();
       devServer = await startDevServer(serverOptions);
     },
 
