@@ -20,6 +20,8 @@ test.each([
   ['PUBLIC_URL', 'http://mudroom.example', 'must use https://'],
   ['PUBLIC_URL', 'mudroom', 'must be an https://'],
   ['SECRET_KEY', 'short', 'must be at least 32'],
+  ['TRUST_PROXY', 'true', 'must be the number of proxies'],
+  ['SMS_URL', 'http://sms.example', 'must use https://'],
   ['PORT', 'eighty', 'must be a port number'],
 ])('names %s when it is %j', (name, value, expectedProblem) => {
   expect(() => loadSettings({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(`${name} ${expectedProblem}`);

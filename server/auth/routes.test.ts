@@ -4,8 +4,10 @@ import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { ApiClient } from '../../lib/api/apiClient';
+import { startHeldPull } from '../../test/support/heldPull';
 import { test as serverTest } from '../../test/support/serverFixture';
 import { getTimeFromNow } from '../../test/support/time';
+import { sendToSignInAddress } from './signInAddress';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -14,6 +16,7 @@ const test = serverTest.extend({
     const api = new ApiClient({ baseUrl: server.url, fetch });
     const email = `${randomUUID()}@example.com`;
     await provide({
+      api,
       email,
       requestCode: (address = email) => api.request('POST', '/auth/code', { body: { email: address } }),
       verifyCode: (code, address = email) => api.request('POST', '/auth/verify', { body: { email: address, code } }),
@@ -105,6 +108,65 @@ test('signing out revokes the session for ops too', async ({ family: { owner } }
   await owner.api.request('POST', '/auth/sign-out');
 
   await expect(owner.sendOps([])).rejects.toMatchObject({ status: 401 });
+});
+
+test('signing out ends a held sync request at once', async ({ server, family: { owner } }) => {
+  const { outcome } = await startHeldPull(server, owner);
+  await owner.api.request('POST', '/auth/sign-out');
+
+  expect(await outcome).toMatchObject({ status: 401 });
+});
+
+test('50 wrong guesses lock an address for the day, even after its hourly limit has passed', async ({
+  auth,
+  server,
+}) => {
+  for (let codeCount = 0; codeCount < 10; codeCount += 1) {
+    await auth.requestCode();
+    await Promise.allSettled(range(5).map(() => auth.verifyCode(auth.getWrongCode())));
+  }
+  await server.context.pool.query("update rate_limits set expire = 0 where key like 'code_address:%'");
+  await auth.requestCode();
+
+  await expect(auth.verifyCode(auth.getCode())).rejects.toMatchObject({ status: 429 });
+});
+
+async function signInByPhone({ api }, server, typedNumber, e164Number) {
+  await api.request('POST', '/auth/code', { body: { phone: typedNumber } });
+  const body = { phone: e164Number, code: server.mailbox.getSignInCode(e164Number) };
+  return (await api.request('POST', '/auth/verify', { body })).account;
+}
+
+test('a phone number reaches one account however it is written', async ({ auth, server }) => {
+  const account = await signInByPhone(auth, server, '+1 (201) 555-0123', '+12015550123');
+
+  expect(account).toMatchObject({ email: null, phone: '+12015550123' });
+  expect(await signInByPhone(auth, server, '001.201.555.0123', '+12015550123')).toEqual(account);
+});
+
+test.for([
+  [{ phone: '201 555 0123' }, 'phone: must start with a country code'],
+  [{ phone: '+12015550123', email: 'nia@example.com' }, 'exactly one of email and phone'],
+  [{}, 'exactly one of email and phone'],
+])('the request %j is refused with its cause', async ([body, expectedMessage], { auth }) => {
+  await expect(auth.api.request('POST', '/auth/code', { body })).rejects.toThrow(expectedMessage);
+});
+
+test('a message to a user who signs in by phone goes by SMS', async ({ auth, server }) => {
+  const { user_id, phone } = await signInByPhone(auth, server, '+12015550124', '+12015550124');
+  await sendToSignInAddress(server.context, user_id, () => ({ subject: 'Bins', text: 'Long', smsText: 'Short' }));
+
+  expect(server.mailbox.listMessages(phone).at(-1).text).toBe('Short');
+});
+
+test("a user's language follows the phone that changed it last", async ({ server }) => {
+  const englishPhone = await server.signIn();
+  const { token, email } = await server.signIn(englishPhone.email);
+  await new ApiClient({ baseUrl: server.url, fetch, token, getLanguage: () => 'fr' }).request('GET', '/me');
+  await englishPhone.readAccount();
+  const { rows } = await server.context.pool.query('select language from users where email = $1', [email]);
+
+  expect(rows).toEqual([{ language: 'fr' }]);
 });
 
 test('an unreachable mail server is reported, and the earlier code still works', async ({ auth, server }) => {

@@ -74,3 +74,33 @@ test('a child never receives an invite code', async ({ family: { owner, child } 
   expect(JSON.stringify(await owner.pull())).toContain(code);
   expect(JSON.stringify([await child.pull(), await child.pull({ since: cursor })])).not.toContain(code);
 });
+
+test('a used invite is refused with its own message', async ({ server, family: { owner } }) => {
+  const { code } = await owner.createInvite('adult');
+  await acceptInvite(await server.signIn(), code);
+
+  await expect(acceptInvite(await server.signIn(), code)).rejects.toThrow('This invite has already been used');
+});
+
+test("an adult can revoke another adult's invite", async ({ server, family: { owner, adult } }) => {
+  const { id, code } = await owner.createInvite('adult');
+  await adult.api.request('DELETE', `/invites/${id}`);
+
+  await expect(acceptInvite(await server.signIn(), code)).rejects.toThrow('This invite has been revoked');
+});
+
+test('revoking an invite that was just used says so', async ({ server, family: { owner } }) => {
+  const { id, code } = await owner.createInvite('adult');
+  await acceptInvite(await server.signIn(), code);
+
+  await expect(owner.api.request('DELETE', `/invites/${id}`)).rejects.toMatchObject({ code: 'invite_used' });
+});
+
+test('after 20 unknown codes a user is limited, even with a valid one', async ({ server, family: { owner } }) => {
+  const user = await server.signIn();
+  for (const index of range(20)) {
+    await expect(acceptInvite(user, `AAAAAA${index}`)).rejects.toMatchObject({ code: 'invite_unknown' });
+  }
+
+  await expect(acceptInvite(user, (await owner.createInvite('adult')).code)).rejects.toMatchObject({ status: 429 });
+});
