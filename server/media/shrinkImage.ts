@@ -13,9 +13,9 @@ const loadSharp = once(async () => {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
   sharp.concurrency(1);
-  // No other decoder, SVG's included, ever sees untrusted bytes.
+  // Process-wide. No other decoder, SVG's included, ever sees untrusted bytes.
   sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({ operation: ALLOWED_FORMATS.map((format) => `VipsForeignLoad${format}Buffer`) });
+  sharp.unblock({ operation: ALLOWED_FORMATS.map((format) => `VipsForeignLoad${format}`) });
   return sharp;
 });
 
