@@ -17,6 +17,7 @@ export interface BarcodeLayout {
 
 // In points. One point is about 0.16 mm on a phone.
 const MIN_BAR_MODULE_SIZE = 1;
+const PREFERRED_BAR_MODULE_SIZE = 1.5;
 const MAX_BAR_MODULE_SIZE = 4;
 const MIN_QR_MODULE_SIZE = 2;
 const MAX_QR_MODULE_SIZE = 10;
@@ -52,23 +53,24 @@ function layOutQr({ rows, quietZone }: BarcodeSymbol, area: BarcodeArea): Barcod
   return buildLayout(rectangles, moduleCount, moduleCount, moduleSize);
 }
 
-function layOutBars(symbol: BarcodeSymbol, area: BarcodeArea, axis: 'width' | 'height'): BarcodeLayout | null {
-  const row = symbol.rows.join('');
-  const moduleCount = row.length + 2 * symbol.quietZone;
-  const moduleSize = fitModuleSize(moduleCount, area[axis], MAX_BAR_MODULE_SIZE, area.pixelRatio);
+function layOutBars({ rows, quietZone }: BarcodeSymbol, area: BarcodeArea): BarcodeLayout | null {
+  const row = rows.join('');
+  const moduleCount = row.length + 2 * quietZone;
+  const fitLength = (length: number) => fitModuleSize(moduleCount, length, MAX_BAR_MODULE_SIZE, area.pixelRatio);
+  const isRotated = fitLength(area.width) < Math.min(PREFERRED_BAR_MODULE_SIZE, fitLength(area.height));
+  const moduleSize = fitLength(isRotated ? area.height : area.width);
   if (moduleSize < MIN_BAR_MODULE_SIZE) return null;
   const barLength = Math.floor(BAR_LENGTH / moduleSize);
-  const runs = listDarkRuns(row, symbol.quietZone);
-  if (axis === 'width') {
-    const bars = runs.map(({ start, length }) => buildRectangle(start, 0, length, barLength));
-    return buildLayout(bars, moduleCount, barLength, moduleSize);
+  const runs = listDarkRuns(row, quietZone);
+  if (isRotated) {
+    const rotatedBars = runs.map(({ start, length }) => buildRectangle(0, start, barLength, length));
+    return buildLayout(rotatedBars, barLength, moduleCount, moduleSize);
   }
-  const rotatedBars = runs.map(({ start, length }) => buildRectangle(0, start, barLength, length));
-  return buildLayout(rotatedBars, barLength, moduleCount, moduleSize);
+  const bars = runs.map(({ start, length }) => buildRectangle(start, 0, length, barLength));
+  return buildLayout(bars, moduleCount, barLength, moduleSize);
 }
 
-/** A linear barcode that is too wide is rotated. Null when the symbol cannot be drawn large enough to scan. */
+/** A linear barcode whose bars would be thin is rotated. Null when the symbol cannot be drawn large enough to scan. */
 export function layOutBarcode(symbol: BarcodeSymbol, area: BarcodeArea): BarcodeLayout | null {
-  if (symbol.rows.length > 1) return layOutQr(symbol, area);
-  return layOutBars(symbol, area, 'width') ?? layOutBars(symbol, area, 'height');
+  return symbol.rows.length > 1 ? layOutQr(symbol, area) : layOutBars(symbol, area);
 }

@@ -16,7 +16,8 @@ import type { CardCode } from '../../domain/cards/types';
 const HORIZONTAL_INSET = 2 * (spacing.lg + 1);
 /** The detail screen's header, title band, store name and sync banner. */
 const VERTICAL_INSET = 250;
-const MAX_LARGE_NUMBER_LENGTH = 60;
+/** A longer number is set one size smaller. */
+const MAX_SHORT_NUMBER_LENGTH = 24;
 
 /** A card's barcode and number, black on white in both themes. It belongs in a flush, full-width Card. */
 export function BarcodePanel({ number, format }: CardCode) {
@@ -33,7 +34,9 @@ export function BarcodePanel({ number, format }: CardCode) {
     const symbol = encodeBarcode({ number, format });
     return symbol && layOutBarcode(symbol, { width, height, pixelRatio: PixelRatio.get() });
   }, [number, format, width, height]);
-  const numberStyle = barcode ? styles.number : styles.largeNumber;
+  const isShort = number.length <= MAX_SHORT_NUMBER_LENGTH;
+  const standaloneStyle = isShort ? styles.largeNumber : styles.number;
+  const numberStyle = barcode ? isShort && styles.number : standaloneStyle;
 
   return (
     <View accessibilityIgnoresInvertColors style={styles.panel}>
@@ -44,13 +47,7 @@ export function BarcodePanel({ number, format }: CardCode) {
           </Svg>
         </View>
       )}
-      <AppText
-        selectable
-        color="barcode"
-        align="center"
-        maxFontSizeMultiplier={1.4}
-        style={[styles.text, number.length <= MAX_LARGE_NUMBER_LENGTH && numberStyle]}
-      >
+      <AppText selectable color="barcode" align="center" maxFontSizeMultiplier={1.4} style={[styles.text, numberStyle]}>
         {formatCardNumber({ number, format })}
       </AppText>
       {!barcode && format !== 'other' && (
@@ -67,6 +64,6 @@ function createStyles(colors: Colors) {
     panel: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl, backgroundColor: colors.barcodeFill },
     text: { alignSelf: 'stretch', paddingHorizontal: spacing.lg, fontVariant: ['tabular-nums'] },
     number: { fontSize: 20, lineHeight: 26, fontWeight: '600', letterSpacing: 1 },
-    largeNumber: { paddingVertical: spacing.lg, fontSize: 36, lineHeight: 46, fontWeight: '700', letterSpacing: 1 },
+    largeNumber: { paddingVertical: spacing.lg, fontSize: 32, lineHeight: 42, fontWeight: '700' },
   });
 }

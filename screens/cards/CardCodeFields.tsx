@@ -28,8 +28,8 @@ export function CardCodeFields({ control, otherCards }: CardCodeFieldsProps) {
 
   function getFormatHint() {
     if (chosenFormat === 'other') return t('cards.editor.hints.numberOnly');
-    if (chosenFormat !== null) return validCode ? t('cards.editor.hints.compare') : undefined;
-    if (!validCode) return t('cards.editor.hints.automatic');
+    if (chosenFormat !== null) return validCode ? t('cards.editor.hints.chosen') : undefined;
+    if (!validCode) return number === '' ? t('cards.editor.hints.automatic') : undefined;
     return t(validCode.format === 'other' ? 'cards.editor.hints.unknown' : 'cards.editor.hints.suggested');
   }
 

@@ -57,7 +57,7 @@ export default function CardDetailScreen({ route }: StaticScreenProps<{ cardId: 
             <BarcodePanel number={card.number} format={card.format} />
           </Card>
           <AppText variant="caption" color="secondaryText" align="center">
-            {t(card.format === 'other' ? 'cards.detail.numberHint' : 'cards.detail.barcodeHint')}
+            {t('cards.detail.hint')}
           </AppText>
         </ScrollBody>
       )}
