@@ -14,5 +14,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: './favicon.png' },
+  web: { favicon: path.join(__dirname, 'favicon.png') },
 };
