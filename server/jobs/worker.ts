@@ -1,7 +1,8 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { noop } from 'es-toolkit';
-import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { parseCronItems, run, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
 
 import type { ServerArea, ServerContext } from '../context';
 import { createPool } from '../database/pool';
@@ -32,15 +33,25 @@ export async function startJobWorker(context: ServerContext, areas: ServerArea[]
 
   // A pool of its own, so that polling for jobs never takes a connection from a request.
   const pool = createPool(settings.DATABASE_URL, logger, { max: JOB_CONCURRENCY });
-  const startRunner = () =>
-    run({
+  const events: WorkerEvents = new EventEmitter();
+  let workerPoolId: string | undefined;
+  events.on('pool:create', ({ workerPool }) => (workerPoolId = workerPool.id));
+
+  async function startRunner(): Promise<Runner> {
+    // Jobs that the previous runner left locked would otherwise wait four hours.
+    if (workerPoolId) await pool.query('select graphile_worker.force_unlock_workers($1)', [[workerPoolId]]);
+    return run({
       pgPool: pool,
       taskList,
       parsedCronItems: parseCronItems(areas.flatMap((area) => area.cronItems ?? [])),
       concurrency: JOB_CONCURRENCY,
       noHandleSignals: true,
       logger: createWorkerLogger(logger),
+      events,
+      // Unbatched, a failure to record a job's result is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
+  }
 
   // graphile-worker shuts down for good when a database outage keeps it from recording a job's result.
   async function superviseRunner(firstRunner: Runner, signal: AbortSignal): Promise<void> {
