@@ -25,8 +25,6 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: ADAPTIVE_ICON, monochromeImage: ADAPTIVE_ICON, backgroundColor: BRAND_COLOR },
     // A restored backup would bring back another installation's queue and cache.
     allowBackup: false,
-    // Without an exact alarm, Android 12 and later may deliver a reminder an hour late.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.ACCESS_COARSE_LOCATION',
@@ -36,10 +34,12 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.WRITE_SETTINGS',
+      'com.google.android.gms.permission.AD_ID',
     ],
   },
   plugins: [
     ...listGoogleSignInPlugins(),
+    './plugins/withExactAlarms',
     './plugins/withoutTelemetryUpload',
     'expo-background-task',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
