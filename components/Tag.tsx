@@ -20,15 +20,16 @@ interface TagProps {
   label: string;
   icon?: IconName;
   tone?: Tone;
+  numberOfLines?: number;
 }
 
-export function Tag({ label, icon, tone = 'neutral' }: TagProps) {
+export function Tag({ label, icon, tone = 'neutral', numberOfLines }: TagProps) {
   const { colors } = useTheme();
   const { fill, text } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <AppText variant="tag" color={text} style={layout.shrink}>
+      <AppText variant="tag" color={text} numberOfLines={numberOfLines} style={layout.shrink}>
         {label}
       </AppText>
     </View>

@@ -18,7 +18,7 @@ export function PurchaseControls({ billing, hasPremium }: { billing: Billing; ha
     <View style={layout.column}>
       {/* Errors only: the slow-call overlay is a modal, and would compete with the store's payment sheet. */}
       {request.isError && <RequestStatus request={request} onRetry={() => request.mutate(request.variables)} />}
-      {request.isSuccess && <Notice tone="success" message={t('plan.offer.confirmed')} />}
+      {request.isSuccess && hasPremium && <Notice tone="success" message={t('plan.offer.confirmed')} />}
       {!hasPremium && price !== undefined && (
         <AppText variant="title" align="center">
           {price}

@@ -33,7 +33,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe }: { recipe: Recipe 
         <RecipePhoto title={recipe.title} source={photoSource} style={styles.photo} />
         {recipe.source_url !== null && (
           <View style={styles.source}>
-            <Tag icon="link" label={getSiteName(recipe.source_url)} />
+            <Tag icon="link" numberOfLines={1} label={getSiteName(recipe.source_url)} />
           </View>
         )}
         <View style={styles.details}>

@@ -1,11 +1,11 @@
 import type { ImageSource } from 'expo-image';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
-import { radii } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { recipeFormSchema, toFormValues } from '../../domain/recipes/form';
 import type { RecipeFields } from '../../domain/recipes/schemas';
 import type { Recipe } from '../../domain/recipes/types';
@@ -23,6 +23,8 @@ interface RecipeFormProps {
   onDelete?(): Promise<boolean>;
 }
 
+const SERVINGS_FIELD_WIDTH = 80;
+
 /** The sheet for a new recipe, an edit and an import's preview. `children` go above the fields. */
 export function RecipeForm({
   title,
@@ -34,6 +36,7 @@ export function RecipeForm({
   children,
 }: PropsWithChildren<RecipeFormProps>) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { control, formState, submitForm } = useSchemaForm(recipeFormSchema, toFormValues(initialRecipe));
   const [isPhotoRemoved, setIsPhotoRemoved] = useState(false);
 
@@ -58,7 +61,24 @@ export function RecipeForm({
         label={t('recipes.editor.title')}
         placeholder={t('recipes.editor.titlePlaceholder')}
       />
-      <FormTextField control={control} name="servings" label={t('recipes.editor.servings')} inputMode="numeric" />
+      <View style={styles.fieldRow}>
+        <FormTextField
+          control={control}
+          name="servings"
+          label={t('recipes.editor.servings')}
+          inputMode="numeric"
+          style={{ flexGrow: 1, flexBasis: SERVINGS_FIELD_WIDTH * fontScale }}
+        />
+        <FormTextField
+          control={control}
+          name="source_url"
+          label={t('recipes.editor.link')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          style={styles.linkField}
+        />
+      </View>
       <FormTextField
         control={control}
         name="ingredients"
@@ -76,19 +96,13 @@ export function RecipeForm({
         multiline
         inputStyle={styles.listInput}
       />
-      <FormTextField
-        control={control}
-        name="source_url"
-        label={t('recipes.editor.link')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
     </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { height: 140, borderRadius: radii.button },
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  linkField: { flexGrow: 8, flexBasis: 200 },
   listInput: { minHeight: 180, lineHeight: 22 },
 });

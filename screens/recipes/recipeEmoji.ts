@@ -22,5 +22,5 @@ const EMOJI_PATTERNS: [string, RegExp][] = [
 /** Stands in for the photo of a recipe that has none. */
 export function pickRecipeEmoji(title: string): string {
   const foldedTitle = foldText(title);
-  return EMOJI_PATTERNS.find(([, pattern]) => pattern.test(foldedTitle))?.[0] ?? '🍽️';
+  return EMOJI_PATTERNS.find(([, pattern]) => pattern.test(foldedTitle))?.[0] ?? '🥘';
 }

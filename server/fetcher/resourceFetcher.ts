@@ -10,7 +10,7 @@ import {
 import { DomainError } from '../../domain/errors';
 
 export const MAX_RESOURCE_BYTES = 5 * 1024 * 1024;
-export const FETCH_TIMEOUT_MS = 10_000;
+const FETCH_TIMEOUT_MS = 10_000;
 const MAX_REDIRECT_COUNT = 5;
 const USER_AGENT = 'Mozilla/5.0 (compatible; Mudroom/1.0)';
 
