@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useServices } from '../contexts/ServicesContext';
+import type { Member } from '../domain/households/types';
+import type { OpDraft } from '../domain/sync/protocol';
+import { findOccurrenceCompletion } from '../domain/tasks/completionOps';
+import { buildCompletionDraft, buildSkipDraft, buildSnoozeDraft, type CompletionDetails } from '../domain/tasks/drafts';
 import type { TaskFields } from '../domain/tasks/schemas';
-import type { Task } from '../domain/tasks/types';
-import { playSuccessHaptic, playTapHaptic } from '../lib/device/haptics';
+import type { Task, TaskCompletion } from '../domain/tasks/types';
+import { addMs } from '../domain/time/timestamps';
+import { playTapHaptic } from '../lib/device/haptics';
 import { formatDayAndTime } from '../lib/format/dates';
 import { useCommit } from './useCommit';
 
@@ -16,56 +21,77 @@ export function useTaskActions() {
   const { rows } = useHouseholdSession().client.replica;
   const { t } = useTranslation();
 
-  return useMemo(
-    () => ({
-      createTask(fields: TaskFields) {
-        return commit(
-          [{ table: 'tasks', op: 'insert', payload: { ...fields, id: createId() } }],
-          t('tasks.toast.added'),
-        );
+  return useMemo(() => {
+    /** A child with no account cannot tick on a phone of their own, so any tick of their task counts for them. */
+    function getDefaultCredit(assigneeId: string): CompletionDetails {
+      return rows.getValue().get('members', assigneeId)?.user_id === null ? { completed_by: assigneeId } : {};
+    }
+
+    /** Its occurrence is never the current one, so it is history alone and leaves the schedule as it is. */
+    function buildHistoryDraft(
+      task: Pick<Task, 'id' | 'assignee_id' | 'due_at'>,
+      completedAt: string,
+      note?: string,
+    ): OpDraft {
+      const details = { ...getDefaultCredit(task.assignee_id), completed_at: completedAt, note };
+      const occurrenceDueAt = completedAt === task.due_at ? addMs(completedAt, -1) : completedAt;
+      return buildCompletionDraft(createId(), { id: task.id, due_at: occurrenceDueAt }, details);
+    }
+
+    function updateTask({ id }: Task, changes: Partial<TaskFields>, message: string) {
+      if (Object.keys(changes).length === 0) return Promise.resolve(true);
+      return commit([{ table: 'tasks', op: 'update', payload: { ...changes, id } }], message);
+    }
+
+    function deleteCompletion({ id }: TaskCompletion, message: string) {
+      return commit([{ table: 'task_completions', op: 'delete', payload: { id } }], message);
+    }
+
+    return {
+      createTask(fields: TaskFields, lastDoneAt: string | null) {
+        const payload = { ...fields, id: createId() };
+        const history = lastDoneAt ? [buildHistoryDraft(payload, lastDoneAt)] : [];
+        return commit([{ table: 'tasks', op: 'insert', payload }, ...history], t('tasks.toast.added'));
       },
 
-      editTask({ id }: Task, changes: Partial<TaskFields>) {
-        if (Object.keys(changes).length === 0) return Promise.resolve(true);
-        return commit([{ table: 'tasks', op: 'update', payload: { ...changes, id } }], t('tasks.toast.saved'));
+      editTask: (task: Task, changes: Partial<TaskFields>) => updateTask(task, changes, t('tasks.toast.saved')),
+
+      handOverTask: (task: Task, member: Member) =>
+        updateTask(task, { assignee_id: member.id }, t('tasks.toast.handedOver', { name: member.display_name })),
+
+      deleteTask: ({ id }: Task) =>
+        commit([{ table: 'tasks', op: 'delete', payload: { id } }], t('tasks.toast.deleted')),
+
+      completeTask(task: Task, details?: CompletionDetails) {
+        const draft = buildCompletionDraft(createId(), task, { ...getDefaultCredit(task.assignee_id), ...details });
+        return commit([draft], t('tasks.toast.completed', { title: task.title }));
       },
 
-      deleteTask({ id }: Task) {
-        return commit([{ table: 'tasks', op: 'delete', payload: { id } }], t('tasks.toast.deleted'));
+      reopenTask(task: Task, occurrenceDueAt = task.due_at) {
+        const completion = findOccurrenceCompletion(rows.getValue(), task.id, occurrenceDueAt);
+        return completion ? deleteCompletion(completion, t('tasks.toast.reopened')) : Promise.resolve(false);
       },
 
-      completeTask(task: Task) {
-        playSuccessHaptic();
-        const payload = { id: createId(), task_id: task.id, occurrence_due_at: task.due_at };
-        return commit(
-          [{ table: 'task_completions', op: 'insert', payload }],
-          t('tasks.toast.completed', { title: task.title }),
-        );
-      },
-
-      reopenTask(task: Task) {
-        const completions = rows.getValue().find('task_completions', { task_id: task.id });
-        const drafts = completions
-          .filter((completion) => completion.occurrence_due_at === task.due_at)
-          .map(({ id }) => ({ table: 'task_completions', op: 'delete', payload: { id } }) as const);
-        return commit(drafts, t('tasks.toast.reopened'));
-      },
+      skipTask: (task: Task) => commit([buildSkipDraft(task)], t('tasks.toast.skipped', { title: task.title })),
 
       /** A null `until` ends the snooze. */
       snoozeTask(task: Task, until: string | null) {
         playTapHaptic();
-        const payload = {
-          id: task.id,
-          status: until ? 'snoozed' : 'open',
-          snoozed_until: until,
-          occurrence_due_at: task.due_at,
-        };
         const message = until
           ? t('tasks.snoozedUntil', { when: formatDayAndTime(until, new Date()) })
           : t('tasks.toast.reopened');
-        return commit([{ table: 'tasks', op: 'update', payload }], message);
+        return commit([buildSnoozeDraft(task, until)], message);
       },
-    }),
-    [commit, createId, rows, t],
-  );
+
+      addHistoryEntry: (task: Task, completedAt: string, note: string) =>
+        commit([buildHistoryDraft(task, completedAt, note)], t('maintenance.entry.added')),
+
+      editHistoryNote({ id, task_id, occurrence_due_at }: TaskCompletion, note: string) {
+        const payload = { id, task_id, occurrence_due_at, note };
+        return commit([{ table: 'task_completions', op: 'update', payload }], t('maintenance.entry.saved'));
+      },
+
+      deleteHistoryEntry: (completion: TaskCompletion) => deleteCompletion(completion, t('maintenance.entry.deleted')),
+    };
+  }, [commit, createId, rows, t]);
 }

@@ -1,17 +1,45 @@
 import { useMemo } from 'react';
 
+import { useCompletionFeedback } from '../contexts/CompletionFeedbackContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
+import { getDeliveryStatus, type DeliveryStatus } from '../domain/reminders/delivery';
 import { hasDueReminder } from '../domain/reminders/planReminders';
 import { isLive } from '../domain/sync/row';
 import { sortTasks } from '../domain/tasks/grouping';
+import { listDayItems, type DayItem } from '../domain/tasks/memberDay';
 import type { Task } from '../domain/tasks/types';
+import { getDeviceTimeZone } from '../lib/device/locale';
 import { useNow } from './useNow';
-import { useRows } from './useRows';
+import { useRow, useRows, useRowSelector } from './useRows';
 
-/** The tasks that are not deleted, soonest first. */
+/** The tasks that are not deleted, soonest first. One that was just ticked keeps its index until its feedback ends. */
 export function useTasks(): Task[] {
   const tasks = useRows('tasks');
-  return useMemo(() => sortTasks(tasks.filter(isLive)), [tasks]);
+  const { heldTasks } = useCompletionFeedback();
+  return useMemo(
+    () => sortTasks(tasks.filter(isLive).map((task) => heldTasks.find(({ id }) => id === task.id) ?? task)),
+    [tasks, heldTasks],
+  );
+}
+
+export function useLiveTask(taskId: string | undefined): Task | undefined {
+  const task = useRow('tasks', taskId);
+  return task && isLive(task) ? task : undefined;
+}
+
+/** `tasks` is the result of `useTasks`. */
+export function useDayItems(tasks: Task[], memberId: string): DayItem[] {
+  const completions = useRows('task_completions');
+  const now = useNow();
+  return useMemo(
+    () => listDayItems(tasks, completions, memberId, now, getDeviceTimeZone()),
+    [tasks, completions, memberId, now],
+  );
+}
+
+export function useDeliveryStatus(task: Task | undefined): DeliveryStatus | null {
+  const { memberId } = useHouseholdSession();
+  return useRowSelector((rows) => (task ? getDeliveryStatus(rows, task, memberId) : null));
 }
 
 /** The in-app badge: how many of the signed-in member's tasks have reached their reminder time. */

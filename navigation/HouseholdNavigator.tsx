@@ -7,13 +7,14 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
+import { CompletionFeedbackProvider } from '../contexts/CompletionFeedbackContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useTheme } from '../contexts/ThemeContext';
 import type { LinkedValue } from '../hooks/useLinkedValue';
-import { useReminderLifecycle } from '../hooks/useReminderLifecycle';
 import { useRowSelector } from '../hooks/useRows';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
 import FirstSyncScreen from '../screens/onboarding/FirstSyncScreen';
+import { ReminderEffects } from './ReminderEffects';
 import { rootStack } from './routes';
 
 const Navigation = createStaticNavigation(rootStack);
@@ -32,7 +33,6 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [colors, isDark]);
 
-  useReminderLifecycle();
   useEffect(() => {
     if (!isReady || !recipeUrl) return;
     // Pushed, so that a preview which is already open keeps what was typed into it.
@@ -41,12 +41,15 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
   }, [isReady, recipeUrl, clearRecipeUrl, navigationRef]);
 
   return (
-    <Navigation
-      ref={navigationRef}
-      onReady={() => setIsReady(true)}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-    />
+    <CompletionFeedbackProvider>
+      <Navigation
+        ref={navigationRef}
+        onReady={() => setIsReady(true)}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+      />
+      {isReady && <ReminderEffects dispatch={navigationRef.dispatch} />}
+    </CompletionFeedbackProvider>
   );
 }
 

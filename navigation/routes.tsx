@@ -8,11 +8,14 @@ import CardEditorScreen from '../screens/cards/CardEditorScreen';
 import CardsScreen from '../screens/cards/CardsScreen';
 import { ScreenBoundary } from '../screens/frame/ScreenBoundary';
 import HomeScreen from '../screens/home/HomeScreen';
+import HistoryEntryScreen from '../screens/maintenance/HistoryEntryScreen';
+import MaintenanceIdeasScreen from '../screens/maintenance/MaintenanceIdeasScreen';
 import MaintenanceScreen from '../screens/maintenance/MaintenanceScreen';
 import TaskHistoryScreen from '../screens/maintenance/TaskHistoryScreen';
 import InviteScreen from '../screens/members/InviteScreen';
 import MembersScreen from '../screens/members/MembersScreen';
 import MoreScreen from '../screens/more/MoreScreen';
+import InboxScreen from '../screens/notifications/InboxScreen';
 import NotificationSettingsScreen from '../screens/notifications/NotificationSettingsScreen';
 import PremiumScreen from '../screens/plan/PremiumScreen';
 import SubscriptionScreen from '../screens/plan/SubscriptionScreen';
@@ -22,6 +25,9 @@ import RecipeImportScreen from '../screens/recipes/RecipeImportScreen';
 import RecipeScreen from '../screens/recipes/RecipeScreen';
 import RecipesScreen from '../screens/recipes/RecipesScreen';
 import ShoppingScreen from '../screens/shopping/ShoppingScreen';
+import ActivityScreen from '../screens/tasks/ActivityScreen';
+import HandOverScreen from '../screens/tasks/HandOverScreen';
+import MemberDayScreen from '../screens/tasks/MemberDayScreen';
 import SnoozeScreen from '../screens/tasks/SnoozeScreen';
 import TaskEditorScreen from '../screens/tasks/TaskEditorScreen';
 import TasksScreen from '../screens/tasks/TasksScreen';
@@ -52,9 +58,13 @@ export const rootStack = createStackNavigator({
   screenLayout: renderScreenLayout,
   screens: {
     Tabs: tabNavigator,
+    Activity: ActivityScreen,
     CardDetail: CardDetailScreen,
     Cards: CardsScreen,
+    Inbox: InboxScreen,
     Maintenance: MaintenanceScreen,
+    MaintenanceIdeas: MaintenanceIdeasScreen,
+    MemberDay: MemberDayScreen,
     Members: MembersScreen,
     NotificationSettings: NotificationSettingsScreen,
     Recipe: RecipeScreen,
@@ -66,6 +76,8 @@ export const rootStack = createStackNavigator({
       screenOptions: SHEET_OPTIONS,
       screens: {
         CardEditor: CardEditorScreen,
+        HandOver: HandOverScreen,
+        HistoryEntry: HistoryEntryScreen,
         Invite: InviteScreen,
         NewRecipe: NewRecipeScreen,
         Premium: PremiumScreen,

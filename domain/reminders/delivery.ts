@@ -49,3 +49,8 @@ export function getDeliveryStatus(reader: RowReader, task: Task, viewerId: strin
   if (hasReachedAssignee(reader, task)) return 'reached';
   return hasReminder(task) && isFallbackEnabled(assignee) ? 'waitingWithFallback' : 'waiting';
 }
+
+/** Either answer stamps the field, so the question is asked once for the member rather than once on each phone. */
+export function hasAnsweredFallbackQuestion(member: Member): boolean {
+  return 'reminder_fallback' in member.field_stamps;
+}

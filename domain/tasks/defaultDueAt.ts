@@ -13,7 +13,7 @@ export const DEFAULT_DUE_HOUR = 9;
 export function getDefaultDueAt(day: WallClock, now: string, timeZone: string): string {
   const currentHour = startOfHour(toWallClock(now, timeZone));
   const wallClock = isSameDay(day, currentHour)
-    ? min<WallClock>([addHours(currentHour, 1), set(currentHour, { hours: 23, minutes: 59 })])
+    ? min<WallClock, WallClock>([addHours(currentHour, 1), set(currentHour, { hours: 23, minutes: 59 })])
     : set(startOfDay(day), { hours: DEFAULT_DUE_HOUR });
   return fromWallClock(wallClock, timeZone);
 }

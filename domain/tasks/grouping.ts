@@ -10,7 +10,7 @@ import type { Task } from './types';
 export const DATE_GROUPS = ['overdue', 'today', 'week', 'upcoming', 'undated', 'snoozed', 'done'] as const;
 export type DateGroup = (typeof DATE_GROUPS)[number];
 
-const AFTER_EVERY_TIMESTAMP = '9999';
+export const AFTER_EVERY_TIMESTAMP = '9999';
 
 export function sortTasks(tasks: Task[]): Task[] {
   return sortBy(tasks, [(task) => task.due_at ?? AFTER_EVERY_TIMESTAMP, 'created_at', 'id']);

@@ -2,9 +2,10 @@ import * as ExpoNotifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import type { Notifications } from '../reminders/notifications';
+import { REMINDER_ACTIONS, type LocalNotification, type Notifications } from '../reminders/notifications';
 
 const CHANNEL_ID = 'reminders';
+const CATEGORY_ID = 'taskReminder';
 // iOS rounds a trigger down to the second, and both platforms drop one that is not in the future.
 const MIN_TRIGGER_LEAD_MS = 2000;
 
@@ -24,6 +25,21 @@ async function createAndroidChannel(): Promise<void> {
     name: t('reminders.channelName'),
     importance: ExpoNotifications.AndroidImportance.HIGH,
   });
+}
+
+async function createReminderCategory(): Promise<void> {
+  const actions = REMINDER_ACTIONS.map((identifier) => ({
+    identifier,
+    buttonTitle: t(`reminders.actions.${identifier}`),
+    // A killed app misses an action that does not open it.
+    options: { opensAppToForeground: true },
+  }));
+  await ExpoNotifications.setNotificationCategoryAsync(CATEGORY_ID, actions);
+}
+
+function decodeRequest({ identifier, content }: ExpoNotifications.NotificationRequest): LocalNotification {
+  const details = JSON.parse(String(content.data?.details ?? '{}')) as Partial<LocalNotification>;
+  return { id: identifier, title: content.title ?? '', body: content.body ?? '', at: '', ...details };
 }
 
 function isGranted({ status, ios }: ExpoNotifications.NotificationPermissionsStatus): boolean {
@@ -54,25 +70,42 @@ export const deviceNotifications: Notifications = {
     return isGranted(await ExpoNotifications.requestPermissionsAsync()) ? 'granted' : 'denied';
   },
 
-  async listScheduled() {
-    const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
-    return requests.map(({ identifier, content }) => ({
-      id: identifier,
-      title: content.title ?? '',
-      body: content.body ?? '',
-      at: String(content.data?.at),
-    }));
-  },
+  listScheduled: async () => (await ExpoNotifications.getAllScheduledNotificationsAsync()).map(decodeRequest),
 
-  async schedule({ id, title, body, at }) {
+  async schedule({ id, title, body, at, occurrence }) {
     await createAndroidChannel();
+    if (occurrence) await createReminderCategory();
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: id,
-      // iOS reports a date trigger back as an interval, so the time is kept in `data`.
-      content: { title, body, sound: true, data: { at } },
+      content: {
+        title,
+        body,
+        sound: true,
+        // iOS reports a date trigger back as an interval, so the time is kept here. JSON text keeps nulls out of `userInfo`.
+        data: { details: JSON.stringify({ at, occurrence }) },
+        ...(occurrence && { categoryIdentifier: CATEGORY_ID }),
+      },
       trigger: buildTrigger(at),
     });
   },
 
   cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+
+  listPresented: async () =>
+    (await ExpoNotifications.getPresentedNotificationsAsync()).map(({ request }) => decodeRequest(request)),
+
+  dismiss: (id) => ExpoNotifications.dismissNotificationAsync(id),
+
+  subscribeToResponses(listener) {
+    function handleResponse({ actionIdentifier, notification }: ExpoNotifications.NotificationResponse) {
+      ExpoNotifications.clearLastNotificationResponse();
+      const action = REMINDER_ACTIONS.find((name) => name === actionIdentifier) ?? 'open';
+      listener({ action, notification: decodeRequest(notification.request) });
+    }
+
+    const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+    const launchResponse = ExpoNotifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    return () => subscription.remove();
+  },
 };

@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 
 import type { Reminder } from '../../domain/reminders/planReminders';
+import type { InboxNotice } from '../../domain/reminders/types';
+import { pickLater } from '../../domain/time/timestamps';
 import { formatDayAndTime } from '../format/dates';
 import type { LocalNotification } from './notifications';
 
@@ -9,11 +11,26 @@ export const REMINDER_ID_PREFIX = 'reminder/';
 
 export function buildReminderNotification({ task, remindAt, dueAt }: Reminder, now: string): LocalNotification {
   // "Today" and "Tomorrow" must be true when the notification is read, not when it is scheduled.
-  const readAt = remindAt > now ? remindAt : now;
+  const readAt = pickLater(remindAt, now);
   return {
     id: `${REMINDER_ID_PREFIX}${task.id}/${remindAt}`,
     title: task.title,
     body: dueAt === null ? t('reminders.snoozeEnded') : t('reminders.due', { when: formatDayAndTime(dueAt, readAt) }),
     at: remindAt,
+    occurrence: { taskId: task.id, dueAt },
+  };
+}
+
+export function buildNoticeNotification({
+  id,
+  kind,
+  task_count: count,
+  created_at: at,
+}: InboxNotice): LocalNotification {
+  return {
+    id: `${REMINDER_ID_PREFIX}notice/${id}`,
+    title: t(`reminders.notices.${kind}.title`, { count }),
+    body: t(`reminders.notices.${kind}.body`),
+    at,
   };
 }

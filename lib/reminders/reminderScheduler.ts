@@ -1,14 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { millisecondsInDay } from 'date-fns/constants';
-import { isEqual, sortBy, uniqBy } from 'es-toolkit';
+import { differenceBy, isEqual, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { planReminders } from '../../domain/reminders/planReminders';
+import { isOccurrenceOpen } from '../../domain/reminders/occurrence';
+import { getSnoozeEnd, planReminders } from '../../domain/reminders/planReminders';
 import { addMs } from '../../domain/time/timestamps';
 import { parseStoredJson, type KeyValueStorage } from '../storage';
 import type { TableSnapshot } from '../sync/tableSnapshot';
 import type { LocalNotification, Notifications } from './notifications';
-import { buildReminderNotification, REMINDER_ID_PREFIX } from './reminderNotification';
+import { buildNoticeNotification, buildReminderNotification, REMINDER_ID_PREFIX } from './reminderNotification';
 
 interface ReminderSchedulerOptions {
   notifications: Notifications;
@@ -24,6 +25,13 @@ const issuedSchema = z.array(z.object({ id: z.string(), at: z.string() }));
 
 // Reminders that rang and then left the plan are remembered, because Undo can bring their task back.
 const MAX_RUNG_HISTORY_COUNT = 200;
+
+/** Whether the occurrence was finished, moved, handed over or snoozed after the notification rang. */
+function isOutdated({ occurrence, at }: LocalNotification, rows: TableSnapshot, memberId: string): boolean {
+  if (!occurrence) return false;
+  const task = rows.get('tasks', occurrence.taskId);
+  return !task || !isOccurrenceOpen(task, occurrence.dueAt, memberId) || (getSnoozeEnd(task) ?? at) > at;
+}
 
 /** Makes the phone's local notifications match the signed-in member's own tasks. */
 export class ReminderScheduler {
@@ -48,20 +56,34 @@ export class ReminderScheduler {
       const canRing = member.push_enabled && permission === 'granted';
       const now = getNow();
       const plan = planReminders(rows.getTable('tasks').values(), memberId, household.time_zone, now);
-      const past = plan.past.map((reminder) => buildReminderNotification(reminder, now));
+      const past = [
+        ...plan.past.map((reminder) => buildReminderNotification(reminder, now)),
+        ...rows.find('inbox_notices', { recipient_id: memberId }).map(buildNoticeNotification),
+      ];
       const upcoming = canRing ? plan.upcoming.map((reminder) => buildReminderNotification(reminder, now)) : [];
 
+      // A reminder that was scheduled moments before its time has rung early, and must not be scheduled again.
+      const presented = await notifications.listPresented();
+      const unrung = differenceBy(upcoming, presented, ({ id }) => id);
       // A past reminder can still be scheduled, because Android may deliver an alarm late.
-      await this.replaceScheduled(upcoming, canRing ? past : []);
+      await this.replaceScheduled(unrung, canRing ? past : []);
+      await this.dismiss(presented.filter((notification) => isOutdated(notification, rows, memberId)));
       const late = await this.recordIssued(past, upcoming, now);
       for (const notification of canRing ? late : []) await notifications.schedule(notification);
     });
   }
 
-  /** Cancels every reminder, and schedules no more. */
+  /** Cancels and dismisses every reminder, and schedules no more. */
   close(): Promise<void> {
     this.isClosed = true;
-    return this.mutex.runExclusive(() => this.replaceScheduled([], []));
+    return this.mutex.runExclusive(async () => {
+      await this.replaceScheduled([], []);
+      await this.dismiss(await this.options.notifications.listPresented());
+    });
+  }
+
+  private async dismiss(presented: LocalNotification[]): Promise<void> {
+    for (const { id } of presented) await this.options.notifications.dismiss(id);
   }
 
   private async replaceScheduled(upcoming: LocalNotification[], retained: LocalNotification[]): Promise<void> {

@@ -11,6 +11,7 @@ import { layout } from '../../constants/layout';
 import { spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useCurrentMember, useHousehold } from '../../hooks/useHousehold';
+import { InboxButton } from './InboxButton';
 
 export function AppHeader() {
   const styles = useStyles(createStyles);
@@ -38,6 +39,7 @@ export function AppHeader() {
             </AppText>
           </View>
         </Touchable>
+        <InboxButton />
         <IconButton icon="home-outline" color="onBrand" label={t('home.title')} onPress={openHome} />
       </View>
     </View>

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { layout } from '../../constants/layout';
 import { radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useCurrentMember, useMembers } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
+import { useTasks } from '../../hooks/useTasks';
 import { formatWithPattern } from '../../lib/format/dates';
+import { HeroMember } from './HeroMember';
 
 function getPartOfDay(now: string) {
   const hour = new Date(now).getHours();
@@ -22,6 +22,7 @@ export function HomeHero() {
   const { t } = useTranslation();
   const currentMember = useCurrentMember();
   const members = useMembers();
+  const tasks = useTasks();
   const now = useNow();
 
   return (
@@ -34,14 +35,9 @@ export function HomeHero() {
           {t(`home.greeting.${getPartOfDay(now)}`, { name: currentMember.display_name })}
         </AppText>
       </View>
-      <View style={layout.wrappingRow}>
+      <View style={styles.members}>
         {members.map((member) => (
-          <View key={member.id} style={styles.member}>
-            <Avatar member={member} size={44} />
-            <AppText variant="tag" color="secondaryText" numberOfLines={1}>
-              {member.display_name}
-            </AppText>
-          </View>
+          <HeroMember key={member.id} member={member} tasks={tasks} />
         ))}
       </View>
     </Card>
@@ -52,6 +48,6 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     hero: { borderRadius: radii.hero, borderColor: colors.heroBorder, backgroundColor: colors.heroFill },
     greeting: { gap: spacing.xs },
-    member: { width: 56, alignItems: 'center', gap: spacing.xs },
+    members: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.sm },
   });
 }

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ScrollBody } from '../../components/ScrollBody';
 import { Screen } from '../frame/Screen';
+import { ReminderQuestionCard } from '../notifications/ReminderQuestionCard';
+import { FirstSteps } from './FirstSteps';
 import { HomeHero } from './HomeHero';
 import { MyDay } from './MyDay';
 
@@ -11,7 +13,9 @@ export default function HomeScreen() {
     <Screen emoji="🏠" title={t('home.title')}>
       <ScrollBody>
         <HomeHero />
+        <ReminderQuestionCard />
         <MyDay />
+        <FirstSteps />
       </ScrollBody>
     </Screen>
   );

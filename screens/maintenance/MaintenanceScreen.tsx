@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../constants/layout';
 import { spacing } from '../../constants/theme';
@@ -26,13 +28,21 @@ export default function MaintenanceScreen() {
   const now = useNow();
 
   const jobs = useMemo(() => {
-    const latestByTask = new Map(
-      completions.filter((row) => row.is_latest).map((row) => [row.task_id, row.completed_at]),
-    );
-    return tasks.filter((task) => task.is_maintenance).map((task) => ({ task, lastDoneAt: latestByTask.get(task.id) }));
+    const latestByTask = new Map(completions.filter((row) => row.is_latest).map((row) => [row.task_id, row]));
+    return tasks.filter((task) => task.is_maintenance).map((task) => ({ task, latest: latestByTask.get(task.id) }));
   }, [tasks, completions]);
 
   const openNewJob = () => navigation.navigate('TaskEditor', { isMaintenance: true });
+  const ideasLink = (
+    <ListGroup>
+      <ListRow
+        emoji="💡"
+        title={t('maintenance.ideas.title')}
+        subtitle={t('maintenance.ideas.hint')}
+        onPress={() => navigation.navigate('MaintenanceIdeas')}
+      />
+    </ListGroup>
+  );
 
   return (
     <Screen
@@ -45,9 +55,16 @@ export default function MaintenanceScreen() {
         keyExtractor={({ task }) => task.id}
         renderItem={({ item }) => (
           <Touchable onPress={() => navigation.navigate('TaskHistory', { taskId: item.task.id })} style={styles.job}>
-            <MaintenanceSummary {...item} now={now} />
+            <MaintenanceSummary
+              task={item.task}
+              lastDoneAt={item.latest?.completed_at}
+              lastNote={item.latest?.note}
+              now={now}
+            />
           </Touchable>
         )}
+        ListHeaderComponent={canAdd ? ideasLink : null}
+        ListHeaderComponentStyle={styles.job}
         ListEmptyComponent={
           <EmptyState
             emoji="🏡"

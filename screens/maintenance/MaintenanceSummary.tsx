@@ -14,29 +14,31 @@ import { useMemberProfile } from '../../hooks/useHousehold';
 import { formatDay } from '../../lib/format/dates';
 import { describeRecurrence } from '../../lib/format/recurrence';
 import { describeCategory } from './categories';
+import { DueProgress } from './DueProgress';
 
 interface MaintenanceSummaryProps {
   task: Task;
   lastDoneAt: string | undefined;
+  lastNote?: string;
   now: string;
 }
 
-export function MaintenanceSummary({ task, lastDoneAt, now }: MaintenanceSummaryProps) {
+export function MaintenanceSummary({ task, lastDoneAt, lastNote, now }: MaintenanceSummaryProps) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const assignee = useMemberProfile(task.assignee_id);
-  const category = describeCategory(task.category, t);
+  const category = task.is_maintenance ? describeCategory(task.category, t) : undefined;
   const nextDueAt = task.status === 'done' ? null : task.due_at;
   const isLate = isOverdue(task, now);
 
   return (
     <Card>
       <View style={styles.heading}>
-        <Emoji symbol={category.emoji} size={26} />
+        <Emoji symbol={category?.emoji ?? '✅'} size={26} />
         <View style={layout.fill}>
           <AppText variant="rowTitle">{task.title}</AppText>
           <AppText variant="caption" color="secondaryText">
-            {[category.label, describeRecurrence(task.recurrence_rule), assignee.display_name]
+            {[category?.label, describeRecurrence(task.recurrence_rule), assignee.display_name]
               .filter(Boolean)
               .join(' · ')}
           </AppText>
@@ -57,6 +59,12 @@ export function MaintenanceSummary({ task, lastDoneAt, now }: MaintenanceSummary
           <AppText variant="label">{nextDueAt ? formatDay(nextDueAt, now) : t('maintenance.notScheduled')}</AppText>
         </View>
       </View>
+      {nextDueAt && <DueProgress startAt={lastDoneAt ?? task.created_at} dueAt={nextDueAt} now={now} />}
+      {lastNote ? (
+        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+          {t('maintenance.lastNote', { note: lastNote })}
+        </AppText>
+      ) : null}
     </Card>
   );
 }

@@ -1,67 +1,77 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { LoadingRows } from '../../components/LoadingRows';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SectionHeading } from '../../components/SectionHeading';
+import { layout } from '../../constants/layout';
+import { spacing } from '../../constants/theme';
 import { isAdult } from '../../domain/households/roles';
-import { isLive } from '../../domain/sync/row';
 import { canChangeStatus } from '../../domain/tasks/permissions';
-import type { Task, TaskCompletion } from '../../domain/tasks/types';
-import { useCurrentMember, useMemberProfile } from '../../hooks/useHousehold';
+import type { Task } from '../../domain/tasks/types';
+import { useCompleteTask } from '../../hooks/useCompleteTask';
+import { useCurrentMember } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
-import { useRow } from '../../hooks/useRows';
-import { useTaskActions } from '../../hooks/useTaskActions';
 import { useTaskHistory } from '../../hooks/useTaskHistory';
-import { formatDayAndTime } from '../../lib/format/dates';
+import { useLiveTask } from '../../hooks/useTasks';
 import { Screen } from '../frame/Screen';
+import { CompletionRow } from './CompletionRow';
 import { MaintenanceSummary } from './MaintenanceSummary';
 
-function CompletionRow({ completion, now }: { completion: TaskCompletion; now: string }) {
-  const member = useMemberProfile(completion.completed_by);
+function HistoryActions({ task }: { task: Task }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const member = useCurrentMember();
+  const { anchorRef, isCompleting, completeWithFeedback } = useCompleteTask(task);
   return (
-    <ListRow
-      leading={<Avatar member={member} />}
-      title={member.display_name}
-      subtitle={formatDayAndTime(completion.completed_at, now)}
-    />
+    <View ref={anchorRef} collapsable={false} style={layout.column}>
+      {canChangeStatus(member, task) && task.status !== 'done' && (
+        <Button
+          icon="checkmark"
+          label={t('maintenance.history.markDone')}
+          isDisabled={isCompleting}
+          onPress={completeWithFeedback}
+        />
+      )}
+      {isAdult(member) && (
+        <Button
+          variant="tinted"
+          icon="calendar-outline"
+          label={t('maintenance.entry.add')}
+          onPress={() => navigation.navigate('HistoryEntry', { taskId: task.id })}
+        />
+      )}
+    </View>
   );
 }
 
 function TaskHistory({ task }: { task: Task }) {
   const { t } = useTranslation();
-  const { completeTask } = useTaskActions();
   const { completions, olderHistory } = useTaskHistory(task.id);
-  const canComplete = canChangeStatus(useCurrentMember(), task) && task.status !== 'done';
   const now = useNow();
+  const count = completions.length;
 
-  return (
-    <>
+  const header = (
+    <View style={styles.section}>
       <MaintenanceSummary task={task} lastDoneAt={completions[0]?.completed_at} now={now} />
-      {canComplete && (
-        <Button icon="checkmark" label={t('maintenance.history.markDone')} onPress={() => void completeTask(task)} />
-      )}
-      {completions.length === 0 ? (
-        <EmptyState
-          emoji="📒"
-          title={t('maintenance.history.emptyTitle')}
-          message={t('maintenance.history.emptyMessage')}
+      <HistoryActions task={task} />
+      {count > 0 && (
+        <SectionHeading
+          title={t(olderHistory.hasNextPage ? 'maintenance.history.latest' : 'maintenance.history.count', { count })}
         />
-      ) : (
-        <ListGroup title={t('maintenance.history.count', { count: completions.length })}>
-          {completions.map((completion) => (
-            <CompletionRow key={completion.id} completion={completion} now={now} />
-          ))}
-        </ListGroup>
       )}
-      {completions.length > 0 && olderHistory.isLoading && <LoadingRows rowCount={1} />}
-      {completions.length > 0 && olderHistory.isError && (
+    </View>
+  );
+  const footer = (
+    <View style={styles.section}>
+      {olderHistory.isLoading && <LoadingRows rowCount={1} />}
+      {olderHistory.isError && (
         <Notice
           message={t('maintenance.history.olderUnavailable')}
           action={{ label: t('common.retry'), onPress: olderHistory.refetch }}
@@ -75,7 +85,26 @@ function TaskHistory({ task }: { task: Task }) {
           onPress={olderHistory.fetchNextPage}
         />
       )}
-    </>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={completions}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <CompletionRow completion={item} now={now} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={count > 0 ? footer : null}
+      ListEmptyComponent={
+        <EmptyState
+          emoji="📒"
+          title={t('maintenance.history.emptyTitle')}
+          message={t('maintenance.history.emptyMessage')}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={layout.listContent}
+    />
   );
 }
 
@@ -83,8 +112,7 @@ export default function TaskHistoryScreen({ route }: StaticScreenProps<{ taskId:
   const { taskId } = route.params;
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const row = useRow('tasks', taskId);
-  const task = row && isLive(row) ? row : undefined;
+  const task = useLiveTask(taskId);
   const canEdit = isAdult(useCurrentMember()) && task !== undefined;
 
   return (
@@ -101,7 +129,15 @@ export default function TaskHistoryScreen({ route }: StaticScreenProps<{ taskId:
         )
       }
     >
-      <ScrollBody>{task ? <TaskHistory task={task} /> : <Notice message={t('tasks.editor.missing')} />}</ScrollBody>
+      {task ? (
+        <TaskHistory task={task} />
+      ) : (
+        <ScrollBody>
+          <Notice message={t('tasks.editor.missing')} />
+        </ScrollBody>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: spacing.lg, paddingTop: spacing.sm } });

@@ -19,6 +19,7 @@ export default function MoreScreen() {
         <ListGroup title={t('more.household')}>
           <ListRow emoji="👥" title={t('members.title')} onPress={() => navigate('Members')} />
           <ListRow emoji="🔧" title={t('maintenance.title')} onPress={() => navigate('Maintenance')} />
+          <ListRow emoji="📊" title={t('tasks.activity.title')} onPress={() => navigate('Activity')} />
           <ListRow emoji="💳" title={t('cards.title')} onPress={() => navigate('Cards')} />
         </ListGroup>
         <ListGroup title={t('more.settings')}>

@@ -9,6 +9,7 @@ import { TextField } from '../../components/TextField';
 import type { Task } from '../../domain/tasks/types';
 import { useMemberProfile } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
+import { TaskShortcuts } from './TaskShortcuts';
 import { TaskTags } from './TaskTags';
 
 /** The task editor as a child sees it. */
@@ -19,6 +20,7 @@ export function ReadOnlyTask({ task }: { task: Task }) {
   const now = useNow();
   return (
     <Sheet title={t('tasks.editor.viewTitle')} onClose={navigation.goBack}>
+      <TaskShortcuts task={task} />
       <TextField readOnly label={t('tasks.editor.title')} value={task.title} />
       <TextField readOnly label={t('tasks.editor.assignee')} value={assignee.display_name} />
       <TaskTags task={task} now={now} />

@@ -1,12 +1,7 @@
-import { addDays } from 'date-fns/addDays';
-import { addHours } from 'date-fns/addHours';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { min } from 'date-fns/min';
-import { set } from 'date-fns/set';
-import { startOfHour } from 'date-fns/startOfHour';
 import { uniq } from 'es-toolkit';
 import type { TFunction } from 'i18next';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,19 +13,12 @@ import { IconButton } from '../../components/IconButton';
 import { RecurrenceField } from '../../components/RecurrenceField';
 import { layout } from '../../constants/layout';
 import { startSchedule } from '../../domain/tasks/schedule';
-import type { TaskFields } from '../../domain/tasks/schemas';
 import { useHousehold } from '../../hooks/useHousehold';
 import { formatDayAndTime, formatHomeTime } from '../../lib/format/dates';
+import { getDueAtInDays, type TaskFormControl } from './taskFormValues';
 
 const REMIND_OFFSETS_MIN = [null, 0, 5, 30, minutesInHour, minutesInDay];
 const DAY_OFFSETS = { today: 0, tomorrow: 1, nextWeek: 7 };
-
-/** The next full hour today, or 09:00 on a later day. */
-function getDefaultDueDate(dayOffset: number): Date {
-  const currentHour = startOfHour(new Date());
-  if (dayOffset > 0) return set(addDays(currentHour, dayOffset), { hours: 9 });
-  return min([addHours(currentHour, 1), set(currentHour, { hours: 23, minutes: 59 })]);
-}
 
 function describeRemindOffset(minutes: number | null, t: TFunction): string {
   if (minutes === null) return t('tasks.editor.reminder.none');
@@ -49,7 +37,7 @@ function buildDueHint(dueAt: string, rule: string | null, homeTimeZone: string, 
   return homeTime === null ? undefined : t('tasks.homeTime', { time: homeTime });
 }
 
-export function ScheduleFields({ control }: { control: Control<TaskFields> }) {
+export function ScheduleFields({ control }: { control: TaskFormControl }) {
   const { t } = useTranslation();
   const { time_zone: homeTimeZone } = useHousehold();
   const { value: dueAt, onChange: setDueAt } = useController({ control, name: 'due_at' }).field;
@@ -60,7 +48,7 @@ export function ScheduleFields({ control }: { control: Control<TaskFields> }) {
   const { value: rule, onChange: setRule } = useController({ control, name: 'recurrence_rule' }).field;
 
   function addDueDate(dayOffset: number) {
-    setDueAt(getDefaultDueDate(dayOffset).toISOString());
+    setDueAt(getDueAtInDays(dayOffset));
     setRemindOffset(0);
   }
 

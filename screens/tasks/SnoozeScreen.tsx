@@ -10,29 +10,39 @@ import { DateTimeField } from '../../components/DateTimeField';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { isAdult } from '../../domain/households/roles';
+import { isRotating } from '../../domain/tasks/rotation';
+import { findNextDueAt } from '../../domain/tasks/schedule';
 import { isSnoozed, listSnoozeOptions } from '../../domain/tasks/snooze';
+import type { Task } from '../../domain/tasks/types';
+import { useCurrentMember, useHousehold } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
-import { useRow } from '../../hooks/useRows';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useLiveTask } from '../../hooks/useTasks';
 import { getDeviceTimeZone } from '../../lib/device/locale';
-import { formatTime } from '../../lib/format/dates';
+import { formatDayAndTime, formatTime } from '../../lib/format/dates';
+import { MissingTaskSheet } from './MissingTaskSheet';
 
 const OPTION_EMOJIS = { hour: '⏳', tonight: '🌙', tomorrow: '🌅' };
 
-export default function SnoozeScreen({ route }: StaticScreenProps<{ taskId: string }>) {
+function SnoozeSheet({ task }: { task: Task }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { snoozeTask } = useTaskActions();
+  const { snoozeTask, skipTask } = useTaskActions();
   const now = useNow();
-  // The occurrence as it was opened: if someone completes it meanwhile, the snooze does nothing.
-  const [task] = useState(useRow('tasks', route.params.taskId));
+  const canSkip = isAdult(useCurrentMember());
+  const nextDueAt = findNextDueAt(task, now, useHousehold().time_zone);
   const [customDate, setCustomDate] = useState<Date | null>(null);
   const isCustomDatePast = customDate !== null && customDate.toISOString() <= now;
 
-  function snoozeUntil(until: string | null) {
+  function closeAndRun(action: () => Promise<boolean>) {
+    // A second tap can land while the sheet closes.
+    if (!navigation.isFocused()) return;
     navigation.goBack();
-    if (task) void snoozeTask(task, until);
+    void action();
   }
+
+  const snoozeUntil = (until: string | null) => closeAndRun(() => snoozeTask(task, until));
 
   return (
     <Sheet
@@ -48,7 +58,7 @@ export default function SnoozeScreen({ route }: StaticScreenProps<{ taskId: stri
         )
       }
     >
-      <AppText color="secondaryText">{task?.title ?? t('tasks.editor.missing')}</AppText>
+      <AppText color="secondaryText">{task.title}</AppText>
       {customDate ? (
         <DateTimeField
           label={t('tasks.snooze.until')}
@@ -68,11 +78,29 @@ export default function SnoozeScreen({ route }: StaticScreenProps<{ taskId: stri
             />
           ))}
           <ListRow emoji="🗓️" title={t('tasks.pickDate')} onPress={() => setCustomDate(addDays(startOfHour(now), 2))} />
-          {task && isSnoozed(task, now) && (
+          {isSnoozed(task, now) && (
             <ListRow emoji="⏰" title={t('tasks.snooze.end')} onPress={() => snoozeUntil(null)} />
           )}
         </ListGroup>
       )}
+      {!customDate && canSkip && nextDueAt && (
+        <ListGroup>
+          <ListRow
+            emoji="⏭️"
+            title={t('tasks.skip.title')}
+            subtitle={t(isRotating(task) ? 'tasks.skip.hintWithTurn' : 'tasks.skip.hint', {
+              when: formatDayAndTime(nextDueAt, now),
+            })}
+            onPress={() => closeAndRun(() => skipTask(task))}
+          />
+        </ListGroup>
+      )}
     </Sheet>
   );
+}
+
+export default function SnoozeScreen({ route }: StaticScreenProps<{ taskId: string }>) {
+  // The occurrence as it was opened: if someone completes it meanwhile, a snooze or skip does nothing.
+  const [task] = useState(useLiveTask(route.params.taskId));
+  return task ? <SnoozeSheet task={task} /> : <MissingTaskSheet />;
 }

@@ -1,50 +1,41 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '../../components/ChoiceField';
 import { FormTextField } from '../../components/FormTextField';
-import { buildMemberChoices } from '../../components/memberChoices';
 import { useConfirm } from '../../contexts/DialogContext';
 import { pickChangedFields } from '../../domain/sync/changedFields';
-import { taskFieldsSchema, type TaskFields } from '../../domain/tasks/schemas';
+import { taskFieldsSchema } from '../../domain/tasks/schemas';
 import type { Task } from '../../domain/tasks/types';
-import { useCurrentMember, useMembers } from '../../hooks/useHousehold';
+import { useCurrentMember } from '../../hooks/useHousehold';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { FormSheet } from '../frame/FormSheet';
+import { AssigneeField } from './AssigneeField';
+import { FastEntryField } from './FastEntryField';
 import { MaintenanceFields } from './MaintenanceFields';
 import { ScheduleFields } from './ScheduleFields';
+import { buildNewTaskValues, taskFormSchema, type NewTaskPreset, type TaskFormValues } from './taskFormValues';
+import { TaskShortcuts } from './TaskShortcuts';
+import { TurnFields } from './TurnFields';
 
 interface TaskFormProps {
   /** Undefined for a new task. */
   task: Task | undefined;
-  isMaintenance: boolean;
+  preset: NewTaskPreset;
 }
 
-const BLANK_FIELDS = {
-  title: '',
-  notes: '',
-  due_at: null,
-  remind_offset_min: null,
-  recurrence_rule: null,
-  category: null,
-  rotation_member_ids: [],
-};
-
-export function TaskForm({ task, isMaintenance }: TaskFormProps) {
+export function TaskForm({ task, preset }: TaskFormProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const member = useCurrentMember();
-  const members = useMembers();
   const { createTask, editTask, deleteTask } = useTaskActions();
-  const [initialFields] = useState<TaskFields>(() =>
-    task ? taskFieldsSchema.parse(task) : { ...BLANK_FIELDS, assignee_id: member.id, is_maintenance: isMaintenance },
+  const [initialValues] = useState<TaskFormValues>(() =>
+    task ? { ...taskFieldsSchema.parse(task), last_done_at: null } : buildNewTaskValues(preset, member.id, t),
   );
-  const { control, formState, submitForm } = useSchemaForm(taskFieldsSchema, initialFields);
+  const { control, formState, setValue, submitForm } = useSchemaForm(taskFormSchema, initialValues);
 
-  function saveTask(fields: TaskFields) {
-    return task ? editTask(task, pickChangedFields(initialFields, fields)) : createTask(fields);
+  function saveTask({ last_done_at: lastDoneAt, ...fields }: TaskFormValues) {
+    return task ? editTask(task, pickChangedFields(initialValues, fields)) : createTask(fields, lastDoneAt);
   }
 
   async function confirmAndDelete(existingTask: Task) {
@@ -64,27 +55,16 @@ export function TaskForm({ task, isMaintenance }: TaskFormProps) {
       onSave={() => submitForm(saveTask)}
       onDelete={task && (() => confirmAndDelete(task))}
     >
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('tasks.editor.title')}
-        placeholder={t('tasks.editor.titlePlaceholder')}
-        autoFocus={!task}
-      />
-      <Controller
-        control={control}
-        name="assignee_id"
-        render={({ field }) => (
-          <ChoiceField
-            label={t('tasks.editor.assignee')}
-            choices={buildMemberChoices(members)}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      {task && <TaskShortcuts task={task} isDisabled={formState.isDirty} />}
+      {initialValues.title === '' ? (
+        <FastEntryField control={control} setValue={setValue} defaultAssigneeId={initialValues.assignee_id} />
+      ) : (
+        <FormTextField control={control} name="title" label={t('tasks.editor.title')} />
+      )}
+      <AssigneeField control={control} taskId={task?.id} />
       <ScheduleFields control={control} />
-      <MaintenanceFields control={control} />
+      <TurnFields control={control} />
+      <MaintenanceFields control={control} isNew={!task} />
       <FormTextField control={control} name="notes" label={t('tasks.editor.notes')} multiline />
     </FormSheet>
   );

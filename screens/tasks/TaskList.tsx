@@ -12,6 +12,7 @@ import type { TaskSection } from './taskSections';
 interface TaskListProps {
   sections: TaskSection[];
   now: string;
+  header: ReactElement | null;
   emptyState: ReactElement;
 }
 
@@ -19,7 +20,7 @@ function isSection(item: TaskSection | Task): item is TaskSection {
   return 'tasks' in item;
 }
 
-export function TaskList({ sections, now, emptyState }: TaskListProps) {
+export function TaskList({ sections, now, header, emptyState }: TaskListProps) {
   const items = useMemo(() => sections.flatMap((section) => [section, ...section.tasks]), [sections]);
   return (
     <FlashList
@@ -39,6 +40,8 @@ export function TaskList({ sections, now, emptyState }: TaskListProps) {
       }
       // The default would scroll the list to follow a completed task to its new section.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.section}
       ListEmptyComponent={emptyState}
       contentContainerStyle={layout.listContent}
     />

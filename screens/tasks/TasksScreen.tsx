@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Segments } from '../../components/Segments';
 import { Toolbar } from '../../components/Toolbar';
 import { layout } from '../../constants/layout';
@@ -48,6 +50,11 @@ export default function TasksScreen() {
       action={isAdult(member) ? { label: t('tasks.empty.action'), onPress: openNewTask } : undefined}
     />
   );
+  const activityLink = (
+    <ListGroup>
+      <ListRow emoji="📊" title={t('tasks.activity.title')} onPress={() => navigation.navigate('Activity')} />
+    </ListGroup>
+  );
 
   return (
     <Screen
@@ -71,7 +78,13 @@ export default function TasksScreen() {
         />
         {isAdult(member) && <IconButton isFilled icon="add" label={t('tasks.editor.newTitle')} onPress={openNewTask} />}
       </Toolbar>
-      <TaskList key={view} sections={sections} now={now} emptyState={emptyState} />
+      <TaskList
+        key={view}
+        sections={sections}
+        now={now}
+        header={view === 'byPerson' ? activityLink : null}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }

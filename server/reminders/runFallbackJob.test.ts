@@ -26,7 +26,7 @@ async function runJobs({ context: { pool } }, task) {
     pool.query('select from graphile_worker.jobs where id = any($1) and (attempts = 0 or locked_at is not null)', [
       rows.map(({ id }) => id),
     ]);
-  await expect.poll(async () => (await listUnfinished()).rowCount, { timeout: 20_000 }).toBe(0);
+  await vi.waitUntil(async () => (await listUnfinished()).rowCount === 0, { timeout: 20_000 });
 }
 
 function listReminders(server, user) {

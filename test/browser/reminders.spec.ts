@@ -64,11 +64,11 @@ test('a refused permission turns push off, and a due reminder is a badge only', 
   openPhone,
 }) => {
   const phone = await openPhone({ user: adult, deviceState: { notificationPromptAnswer: 'denied' } });
+  await adult.applyOps([buildTask(adult, { due_at: getTimeFromNow(-5), remind_offset_min: 0 })]);
+
   await expect
     .poll(async () => (await adult.readRows()).get('members', adult.memberId))
     .toMatchObject({ push_enabled: false });
-  await adult.applyOps([buildTask(adult, { due_at: getTimeFromNow(-5), remind_offset_min: 0 })]);
-
   await expect(phone.page.getByRole('tab', { name: 'Tasks, 1 reminder' })).toBeVisible();
   expect([...(await phone.listNotifications('scheduled')), ...(await phone.listNotifications('delivered'))]).toEqual(
     [],

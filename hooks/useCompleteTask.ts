@@ -1,0 +1,32 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+
+import { useCompletionFeedback } from '../contexts/CompletionFeedbackContext';
+import type { CompletionDetails } from '../domain/tasks/drafts';
+import type { Task } from '../domain/tasks/types';
+import { playSuccessHaptic } from '../lib/device/haptics';
+import { useMemberProfile } from './useHousehold';
+import { useTaskActions } from './useTaskActions';
+
+/** Completes `task` with feedback above `anchorRef`. Calls during the feedback are ignored, so a double tap counts once. */
+export function useCompleteTask(task: Task) {
+  const { t } = useTranslation();
+  const { completeTask } = useTaskActions();
+  const { heldTasks, holdTask, showPill } = useCompletionFeedback();
+  const { color } = useMemberProfile(task.assignee_id);
+  const anchorRef = useRef<View>(null);
+  const isCompleting = heldTasks.some(({ id }) => id === task.id);
+
+  function completeWithFeedback(details?: CompletionDetails): void {
+    if (isCompleting) return;
+    holdTask(task);
+    playSuccessHaptic();
+    anchorRef.current?.measureInWindow((_left, top) =>
+      showPill({ taskId: task.id, label: t('tasks.complete'), color, top }),
+    );
+    void completeTask(task, details);
+  }
+
+  return { anchorRef, isCompleting, completeWithFeedback };
+}

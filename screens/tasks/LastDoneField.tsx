@@ -1,0 +1,68 @@
+import { isToday } from 'date-fns/isToday';
+import { min } from 'date-fns/min';
+import { startOfHour } from 'date-fns/startOfHour';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { DateTimeField } from '../../components/DateTimeField';
+import { Field } from '../../components/Field';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../constants/layout';
+import { findNextDueAt } from '../../domain/tasks/schedule';
+import { useHousehold } from '../../hooks/useHousehold';
+import { formatDay } from '../../lib/format/dates';
+import { getDueAtInDays, type TaskFormControl } from './taskFormValues';
+
+/** When a new job was last done. That starts its history, and makes it due one interval later. */
+export function LastDoneField({ control }: { control: TaskFormControl }) {
+  const { t } = useTranslation();
+  const { time_zone: timeZone } = useHousehold();
+  const rule = useWatch({ control, name: 'recurrence_rule' });
+  const { value: dueAt, onChange: setDueAt } = useController({ control, name: 'due_at' }).field;
+  const {
+    field: { value: lastDoneAt, onChange: setLastDoneAt },
+    fieldState,
+  } = useController({ control, name: 'last_done_at' });
+  const label = t('maintenance.lastDone');
+
+  function handleChange(doneAt: string) {
+    setLastDoneAt(doneAt);
+    const nextDueAt = findNextDueAt(
+      { due_at: doneAt, recurrence_rule: rule, recurrence_anchor_at: null },
+      doneAt,
+      timeZone,
+    );
+    if (nextDueAt) setDueAt(nextDueAt);
+  }
+
+  if (lastDoneAt === null) {
+    return (
+      <Field label={label}>
+        <View style={layout.wrappingRow}>
+          <Chip label={t('maintenance.addLastDone')} onPress={() => handleChange(getDueAtInDays(-1))} />
+        </View>
+      </Field>
+    );
+  }
+  return (
+    <DateTimeField
+      isDateOnly
+      label={label}
+      hint={dueAt ? t('maintenance.nextDueOn', { day: formatDay(dueAt, new Date()) }) : undefined}
+      error={fieldState.error?.message}
+      value={new Date(lastDoneAt)}
+      // The field has no time, so today must not mean a time that is still to come.
+      onChange={(date) => handleChange((isToday(date) ? min([date, startOfHour(new Date())]) : date).toISOString())}
+      trailing={
+        <IconButton
+          icon="close-circle"
+          color="secondaryText"
+          label={t('maintenance.removeLastDone')}
+          onPress={() => setLastDoneAt(null)}
+        />
+      }
+    />
+  );
+}
