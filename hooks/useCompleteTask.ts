@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { useCompletionFeedback } from '../contexts/CompletionFeedbackContext';
-import type { CompletionDetails } from '../domain/tasks/drafts';
+import type { CompletionDetails } from '../domain/tasks/schemas';
 import type { Task } from '../domain/tasks/types';
 import { playSuccessHaptic } from '../lib/device/haptics';
 import { useMemberProfile } from './useHousehold';

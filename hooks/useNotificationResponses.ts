@@ -1,18 +1,17 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { Mutex } from 'async-mutex';
+import { millisecondsInHour } from 'date-fns/constants';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { buildOccurrenceCompletionDrafts, isOccurrenceOpen } from '../domain/reminders/occurrence';
+import { buildOccurrenceCompletionDraft, isOccurrenceOpen } from '../domain/reminders/occurrence';
 import { isSnoozed } from '../domain/tasks/snooze';
 import { addMs } from '../domain/time/timestamps';
 import type { LocalNotification, NotificationResponse } from '../lib/reminders/notifications';
 import { reportError } from '../lib/reportError';
 import { useCommit } from './useCommit';
-import { useHousehold } from './useHousehold';
 import { useTaskActions } from './useTaskActions';
 
 /** Carries out Done and Snooze for the occurrence that rang, and passes a plain tap to `onOpen`. */
@@ -20,7 +19,6 @@ export function useNotificationResponses(onOpen: (notification: LocalNotificatio
   const { t } = useTranslation();
   const { notifications, createId } = useServices();
   const { client, memberId } = useHouseholdSession();
-  const { time_zone: timeZone } = useHousehold();
   const { snoozeTask } = useTaskActions();
   const commit = useCommit();
   const showToast = useShowToast();
@@ -34,8 +32,8 @@ export function useNotificationResponses(onOpen: (notification: LocalNotificatio
     } else if (!task || !isOccurrenceOpen(task, occurrence.dueAt, memberId)) {
       showToast({ message: t('reminders.alreadyHandled') });
     } else if (action === 'done') {
-      const drafts = buildOccurrenceCompletionDrafts(createId(), task, occurrence.dueAt, now, timeZone);
-      await commit(drafts, t('tasks.toast.completed', { title: task.title }));
+      const draft = buildOccurrenceCompletionDraft(createId(), task, occurrence.dueAt);
+      await commit([draft], t('tasks.toast.completed', { title: task.title }));
     } else if (!isSnoozed(task, now)) {
       await snoozeTask(task, addMs(now, millisecondsInHour));
     }

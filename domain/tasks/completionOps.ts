@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { assertAllowed, DomainError, parseInput } from '../errors';
 import { resolveAssigneeId } from '../households/members';
 import { isAdult } from '../households/roles';
@@ -5,15 +7,18 @@ import type { OpDraft, OpPayload } from '../sync/protocol';
 import { createBaseRow, mergeFields, overwriteFields } from '../sync/row';
 import { assertIdUnused, requireRow, type RowQuery, type RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
-import { pickEarlier } from '../time/timestamps';
+import { addMs, pickEarlier, pickLater } from '../time/timestamps';
 import { canChangeCompletion, canChangeStatus, canEditNote } from './permissions';
 import { getTaskExpiry, markLatestCompletion } from './retention';
 import { listComingTurns } from './rotation';
 import { saveTask } from './saveTask';
 import { findNextDueAt } from './schedule';
-import { completionChangesSchema, newCompletionSchema, occurrenceSchema } from './schemas';
+import { completionChangesSchema, newCompletionSchema, occurrenceSchema, type CompletionDetails } from './schemas';
 import { buildSnoozeStatus, DONE_STATUS, OPEN_STATUS, overwriteStatus } from './status';
 import type { Task, TaskCompletion, TaskTransition } from './types';
+
+/** A phone whose clock is fast rings early. */
+const EARLY_REMINDER_TOLERANCE_MIN = 60;
 
 function buildOccurrenceCriteria(taskId: string, dueAt: string | null) {
   return dueAt === null ? { task_id: taskId } : { task_id: taskId, occurrence_due_at: dueAt };
@@ -29,8 +34,14 @@ export function findOccurrenceCompletion(
     .find((completion) => completion.occurrence_due_at === dueAt);
 }
 
-function planTransition(task: Task, completedAt: string, timeZone: string): TaskTransition {
-  const nextDueAt = findNextDueAt(task, completedAt, timeZone);
+/** A completion covers the occurrences up to its own time, and a later one that has already been reminded of. */
+function getCoveredUntil(task: Task, completedAt: string, remindedDueAt = completedAt): string {
+  const leadMs = ((task.remind_offset_min ?? 0) + EARLY_REMINDER_TOLERANCE_MIN) * millisecondsInMinute;
+  return remindedDueAt <= addMs(completedAt, leadMs) ? pickLater(completedAt, remindedDueAt) : completedAt;
+}
+
+function planTransition(task: Task, coveredUntil: string, timeZone: string): TaskTransition {
+  const nextDueAt = findNextDueAt(task, coveredUntil, timeZone);
   const [nextAssigneeId] = listComingTurns(task);
   const transition: TaskTransition = {};
   if (nextDueAt) transition.next_due_at = nextDueAt;
@@ -60,7 +71,7 @@ function revertTask(task: Task, { transition, occurrence_due_at: dueAt }: TaskCo
 
 /** An adult may credit the assignee or a child, and may name an earlier time. Any other claim is dropped. */
 function resolveCredit(
-  claim: { completed_by?: string; completed_at?: string },
+  claim: CompletionDetails,
   task: Task,
   { store, actor, stamp }: OpContext,
 ): Pick<TaskCompletion, 'completed_by' | 'completed_at'> {
@@ -94,7 +105,8 @@ export function insertCompletion(payload: OpPayload, context: OpContext): void {
   if (existing) store.remove('task_completions', existing.id);
 
   const credit = resolveCredit(claim, task, context);
-  const transition = isCurrentOccurrence ? planTransition(task, credit.completed_at, household.time_zone) : null;
+  const coveredUntil = getCoveredUntil(task, credit.completed_at, claim.reminded_due_at);
+  const transition = isCurrentOccurrence ? planTransition(task, coveredUntil, household.time_zone) : null;
   const advanced = transition ? advanceTask(task, transition, stamp) : task;
   if (transition) saveTask(store, advanced, actor.id);
 

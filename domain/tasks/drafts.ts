@@ -1,10 +1,9 @@
 import type { OpDraft } from '../sync/protocol';
-import type { Task, TaskCompletion } from './types';
+import type { CompletionDetails } from './schemas';
+import type { Task } from './types';
 
 /** A task as the user saw it. Each op names this occurrence, so it cannot act on a later one. */
 type Occurrence = Pick<Task, 'id' | 'due_at'>;
-
-export type CompletionDetails = Partial<Pick<TaskCompletion, 'completed_by' | 'completed_at' | 'note'>>;
 
 export function buildCompletionDraft(id: string, occurrence: Occurrence, details: CompletionDetails = {}): OpDraft {
   const payload = { ...details, id, task_id: occurrence.id, occurrence_due_at: occurrence.due_at };

@@ -55,10 +55,16 @@ export const occurrenceSchema = z.object({
 
 export const completionNoteSchema = createParagraphsSchema(500);
 
-export const newCompletionSchema = occurrenceSchema.extend({
+const completionDetailsSchema = z.object({
   completed_by: idSchema.optional(),
   completed_at: timestampSchema.optional(),
-  note: completionNoteSchema.default(''),
+  /** The occurrence whose reminder the user answered, which is later than the current one if that was missed. */
+  reminded_due_at: timestampSchema.optional(),
+  note: completionNoteSchema.optional(),
 });
+
+export type CompletionDetails = z.output<typeof completionDetailsSchema>;
+
+export const newCompletionSchema = occurrenceSchema.extend(completionDetailsSchema.shape);
 
 export const completionChangesSchema = occurrenceSchema.extend({ note: completionNoteSchema }).partial();

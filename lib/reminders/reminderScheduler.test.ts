@@ -143,3 +143,17 @@ test('an edit that sets a reminder is sent through the gateway to the assignee a
 
   expect(calls).toEqual([[adult.memberId, 'Take the bins out', expect.any(String), parseNewYorkTime('03-01 17:55')]]);
 });
+
+test.each([
+  ['completed', (task) => buildCompletion(task), 0],
+  ['snoozed', (task) => buildSnooze(task, parseNewYorkTime('03-01 21:00')), 0],
+  ['handed over', (task) => buildUpdate('tasks', task.id, { assignee_id: owner.memberId }), 0],
+  ['renamed', (task) => buildUpdate('tasks', task.id, { title: 'Recycling' }), 1],
+])('a reminder that has rung follows its task being %s', async (_name, buildOp, expectedCount) => {
+  const task = insertTask({ recurrence_rule: 'FREQ=DAILY' });
+  await advanceTo('03-01 18:00');
+  owner.apply(buildOp(task));
+  await advanceTo('03-01 18:01');
+
+  expect(await notifications.listPresented()).toHaveLength(expectedCount);
+});

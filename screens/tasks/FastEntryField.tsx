@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useController, type UseFormSetValue } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,16 +17,23 @@ import { getDeviceTimeZone } from '../../lib/device/locale';
 import { formatDayAndTime } from '../../lib/format/dates';
 import { getLanguage } from '../../lib/format/language';
 import { describeRecurrence } from '../../lib/format/recurrence';
-import type { TaskFormControl, TaskFormValues } from './taskFormValues';
+import type { TaskFormValues } from './taskFormValues';
 
-interface FastEntryFieldProps {
-  control: TaskFormControl;
-  setValue: UseFormSetValue<TaskFormValues>;
-  defaultAssigneeId: string;
+const FILLED_FIELDS = ['assignee_id', 'due_at', 'remind_offset_min', 'recurrence_rule'] as const;
+
+function getFilledValues({ assigneeId, dueAt, recurrenceRule }: TaskPhrase): Partial<TaskFormValues> {
+  return {
+    assignee_id: assigneeId,
+    due_at: dueAt,
+    remind_offset_min: dueAt ? 0 : undefined,
+    recurrence_rule: recurrenceRule,
+  };
 }
 
+type FastEntryFieldProps = Pick<UseFormReturn<TaskFormValues>, 'control' | 'getValues' | 'setValue'>;
+
 /** A new task's title. A repeat, time or name that is typed here fills in the fields below. */
-export function FastEntryField({ control, setValue, defaultAssigneeId }: FastEntryFieldProps) {
+export function FastEntryField({ control, getValues, setValue }: FastEntryFieldProps) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const members = useMembers();
@@ -38,18 +45,22 @@ export function FastEntryField({ control, setValue, defaultAssigneeId }: FastEnt
   const [text, setText] = useState('');
   const [rejectedParts, setRejectedParts] = useState<PhrasePart[]>([]);
   const [phrase, setPhrase] = useState<TaskPhrase>({ title: '', parts: [] });
+  const replacedValues = useRef(new Map<string, string | number | null>());
 
-  /** Writes only the fields whose reading changed, so that further typing keeps a choice made by hand. */
+  /** Writes only what changed, and gives a field its value back when "sun" turns out to be "sun cream". */
+  function fillFields(previous: Partial<TaskFormValues>, current: Partial<TaskFormValues>) {
+    for (const field of FILLED_FIELDS.filter((name) => previous[name] !== current[name])) {
+      if (previous[field] === undefined) replacedValues.current.set(field, getValues(field));
+      setValue(field, current[field] ?? replacedValues.current.get(field) ?? null);
+    }
+    // A repeat needs a due date.
+    if (getValues('due_at') === null) setValue('recurrence_rule', null);
+  }
+
   function applyText(newText: string, newRejectedParts: PhrasePart[]) {
     const context = { language: getLanguage(), members, now, timeZone: getDeviceTimeZone() };
     const newPhrase = parseTaskPhrase(newText, context, newRejectedParts);
-    const { assigneeId, recurrenceRule, dueAt } = newPhrase;
-    if (assigneeId !== phrase.assigneeId) setValue('assignee_id', assigneeId ?? defaultAssigneeId);
-    if (recurrenceRule !== phrase.recurrenceRule) setValue('recurrence_rule', recurrenceRule ?? null);
-    if (dueAt !== phrase.dueAt) setValue('due_at', dueAt ?? null);
-    if (Boolean(dueAt) !== Boolean(phrase.dueAt)) setValue('remind_offset_min', dueAt ? 0 : null);
-    // A repeat needs a due date.
-    if (phrase.dueAt && !dueAt) setValue('recurrence_rule', null);
+    fillFields(getFilledValues(phrase), getFilledValues(newPhrase));
     setTitle(newPhrase.title);
     setText(newText);
     setRejectedParts(newRejectedParts);

@@ -32,7 +32,7 @@ export function TaskForm({ task, preset }: TaskFormProps) {
   const [initialValues] = useState<TaskFormValues>(() =>
     task ? { ...taskFieldsSchema.parse(task), last_done_at: null } : buildNewTaskValues(preset, member.id, t),
   );
-  const { control, formState, setValue, submitForm } = useSchemaForm(taskFormSchema, initialValues);
+  const { control, formState, getValues, setValue, submitForm } = useSchemaForm(taskFormSchema, initialValues);
 
   function saveTask({ last_done_at: lastDoneAt, ...fields }: TaskFormValues) {
     return task ? editTask(task, pickChangedFields(initialValues, fields)) : createTask(fields, lastDoneAt);
@@ -57,7 +57,7 @@ export function TaskForm({ task, preset }: TaskFormProps) {
     >
       {task && <TaskShortcuts task={task} isDisabled={formState.isDirty} />}
       {initialValues.title === '' ? (
-        <FastEntryField control={control} setValue={setValue} defaultAssigneeId={initialValues.assignee_id} />
+        <FastEntryField control={control} getValues={getValues} setValue={setValue} />
       ) : (
         <FormTextField control={control} name="title" label={t('tasks.editor.title')} />
       )}
