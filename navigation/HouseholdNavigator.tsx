@@ -48,7 +48,7 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
       />
-      {isReady && <ReminderEffects dispatch={navigationRef.dispatch} />}
+      {isReady && <ReminderEffects dispatch={(action) => navigationRef.dispatch(action)} />}
     </CompletionFeedbackProvider>
   );
 }

@@ -30,7 +30,12 @@ function useSteps() {
     { name: 'family', emoji: '👥', isDone: hasFamily, open: () => navigation.navigate('Members') },
     { name: 'task', emoji: '✅', isDone: tasks.length > 0, open: () => navigation.navigate('TaskEditor', {}) },
     { name: 'shopping', emoji: '🛒', isDone: hasItem, open: () => navigation.navigate('Tabs', { screen: 'Shopping' }) },
-    { name: 'calendar', emoji: '🗓️', isDone: hasCalendar, open: () => navigation.navigate('Tabs', { screen: 'Calendar' }) },
+    {
+      name: 'calendar',
+      emoji: '🗓️',
+      isDone: hasCalendar,
+      open: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
+    },
     {
       name: 'upkeep',
       emoji: '🔧',

@@ -228,17 +228,15 @@ test.describe('fast entry', () => {
     await expect(phone.page.getByLabel('Due time')).toHaveValue('20:00');
     await phone.getButton('Save').click();
 
-    await expect
-      .poll(readTasks)
-      .toMatchObject([
-        {
-          title: 'green bins',
-          assignee_id: adult.memberId,
-          due_at: parseNewYorkTime('03-01 20:00'),
-          recurrence_rule: 'FREQ=WEEKLY;BYDAY=MO,TH',
-          remind_offset_min: 0,
-        },
-      ]);
+    await expect.poll(readTasks).toMatchObject([
+      {
+        title: 'green bins',
+        assignee_id: adult.memberId,
+        due_at: parseNewYorkTime('03-01 20:00'),
+        recurrence_rule: 'FREQ=WEEKLY;BYDAY=MO,TH',
+        remind_offset_min: 0,
+      },
+    ]);
   });
 
   test('puts a rejected name back in the title', async () => {
