@@ -16,6 +16,15 @@ export interface PhoneOptions extends BrowserContextOptions {
   time?: string;
 }
 
+/** Playwright's fake `Date` constructs a plain Date even for a subclass, which would make `UTCDate` read local time. */
+function restoreDateSubclassing() {
+  globalThis.Date = new Proxy(Date, {
+    construct(FakeDate, parameters, subclass) {
+      return Object.setPrototypeOf(Reflect.construct(FakeDate, parameters), subclass.prototype);
+    },
+  });
+}
+
 /** One phone: a browser context with its own storage and its own network. */
 export class Phone {
   /** Uncaught errors in the page. */
@@ -48,7 +57,10 @@ export class Phone {
       storageState: { cookies: [], origins: [{ origin: network.url, localStorage }] },
       ...contextOptions,
     });
-    if (time) await context.clock.install({ time });
+    if (time) {
+      await context.clock.install({ time });
+      await context.addInitScript(restoreDateSubclassing);
+    }
     const phone = new Phone(await context.newPage(), network);
     await phone.page.goto(network.url + path);
     return phone;
