@@ -12,13 +12,21 @@ import HistoryEntryScreen from '../screens/maintenance/HistoryEntryScreen';
 import MaintenanceIdeasScreen from '../screens/maintenance/MaintenanceIdeasScreen';
 import MaintenanceScreen from '../screens/maintenance/MaintenanceScreen';
 import TaskHistoryScreen from '../screens/maintenance/TaskHistoryScreen';
+import HouseholdSettingsScreen from '../screens/members/HouseholdSettingsScreen';
 import InviteScreen from '../screens/members/InviteScreen';
+import MemberDetailsScreen from '../screens/members/MemberDetailsScreen';
+import MemberEditorScreen from '../screens/members/MemberEditorScreen';
 import MembersScreen from '../screens/members/MembersScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import InboxScreen from '../screens/notifications/InboxScreen';
 import NotificationSettingsScreen from '../screens/notifications/NotificationSettingsScreen';
 import PremiumScreen from '../screens/plan/PremiumScreen';
 import SubscriptionScreen from '../screens/plan/SubscriptionScreen';
+import DeleteAccountScreen from '../screens/privacy/DeleteAccountScreen';
+import DeleteHouseholdScreen from '../screens/privacy/DeleteHouseholdScreen';
+import ExportHouseholdScreen from '../screens/privacy/ExportHouseholdScreen';
+import PrivacyNoticeScreen from '../screens/privacy/PrivacyNoticeScreen';
+import PrivacyScreen from '../screens/privacy/PrivacyScreen';
 import NewRecipeScreen from '../screens/recipes/NewRecipeScreen';
 import RecipeEditorScreen from '../screens/recipes/RecipeEditorScreen';
 import RecipeImportScreen from '../screens/recipes/RecipeImportScreen';
@@ -67,6 +75,8 @@ export const rootStack = createStackNavigator({
     MemberDay: MemberDayScreen,
     Members: MembersScreen,
     NotificationSettings: NotificationSettingsScreen,
+    Privacy: PrivacyScreen,
+    PrivacyNotice: PrivacyNoticeScreen,
     Recipe: RecipeScreen,
     Subscription: SubscriptionScreen,
     TaskHistory: TaskHistoryScreen,
@@ -76,9 +86,15 @@ export const rootStack = createStackNavigator({
       screenOptions: SHEET_OPTIONS,
       screens: {
         CardEditor: CardEditorScreen,
+        DeleteAccount: DeleteAccountScreen,
+        DeleteHousehold: DeleteHouseholdScreen,
+        ExportHousehold: ExportHouseholdScreen,
         HandOver: HandOverScreen,
         HistoryEntry: HistoryEntryScreen,
+        HouseholdSettings: HouseholdSettingsScreen,
         Invite: InviteScreen,
+        MemberDetails: MemberDetailsScreen,
+        MemberEditor: MemberEditorScreen,
         NewRecipe: NewRecipeScreen,
         Premium: PremiumScreen,
         RecipeEditor: RecipeEditorScreen,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
+import { isAdult } from '../../domain/households/roles';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { Screen } from '../frame/Screen';
 import { SubscriptionRow } from '../plan/SubscriptionRow';
@@ -13,6 +14,7 @@ export default function MoreScreen() {
   const { navigate } = useNavigation();
   const { t } = useTranslation();
   const isOwner = useCurrentMember().role === 'owner';
+  const member = useCurrentMember();
   return (
     <Screen emoji="⚙️" title={t('more.title')}>
       <ScrollBody>
@@ -21,12 +23,16 @@ export default function MoreScreen() {
           <ListRow emoji="🔧" title={t('maintenance.title')} onPress={() => navigate('Maintenance')} />
           <ListRow emoji="📊" title={t('tasks.activity.title')} onPress={() => navigate('Activity')} />
           <ListRow emoji="💳" title={t('cards.title')} onPress={() => navigate('Cards')} />
+          {isAdult(member) && (
+            <ListRow emoji="🏠" title={t('members.household.title')} onPress={() => navigate('HouseholdSettings')} />
+          )}
         </ListGroup>
         <ListGroup title={t('more.settings')}>
           <ListRow emoji="🔔" title={t('reminders.settings.title')} onPress={() => navigate('NotificationSettings')} />
         </ListGroup>
         <ListGroup title={t('more.account')}>
           {isOwner && <SubscriptionRow />}
+          <ListRow emoji="🔒" title={t('privacy.title')} onPress={() => navigate('Privacy')} />
           <SignOutRow />
         </ListGroup>
       </ScrollBody>
