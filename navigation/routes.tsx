@@ -32,6 +32,9 @@ import RecipeEditorScreen from '../screens/recipes/RecipeEditorScreen';
 import RecipeImportScreen from '../screens/recipes/RecipeImportScreen';
 import RecipeScreen from '../screens/recipes/RecipeScreen';
 import RecipesScreen from '../screens/recipes/RecipesScreen';
+import AisleEditorScreen from '../screens/shopping/AisleEditorScreen';
+import AisleOrderScreen from '../screens/shopping/AisleOrderScreen';
+import ItemEditorScreen from '../screens/shopping/ItemEditorScreen';
 import ShoppingScreen from '../screens/shopping/ShoppingScreen';
 import ActivityScreen from '../screens/tasks/ActivityScreen';
 import HandOverScreen from '../screens/tasks/HandOverScreen';
@@ -66,6 +69,7 @@ export const rootStack = createStackNavigator({
   screenLayout: renderScreenLayout,
   screens: {
     Tabs: tabNavigator,
+    AisleOrder: AisleOrderScreen,
     Activity: ActivityScreen,
     CardDetail: CardDetailScreen,
     Cards: CardsScreen,
@@ -85,6 +89,7 @@ export const rootStack = createStackNavigator({
     Sheets: {
       screenOptions: SHEET_OPTIONS,
       screens: {
+        AisleEditor: AisleEditorScreen,
         CardEditor: CardEditorScreen,
         DeleteAccount: DeleteAccountScreen,
         DeleteHousehold: DeleteHouseholdScreen,
@@ -93,6 +98,7 @@ export const rootStack = createStackNavigator({
         HistoryEntry: HistoryEntryScreen,
         HouseholdSettings: HouseholdSettingsScreen,
         Invite: InviteScreen,
+        ItemEditor: ItemEditorScreen,
         MemberDetails: MemberDetailsScreen,
         MemberEditor: MemberEditorScreen,
         NewRecipe: NewRecipeScreen,

@@ -3,12 +3,14 @@ import type { DevServer } from '../server/devServer';
 import { seedDemoCards } from './cards';
 import type { DemoFamily } from './family';
 import { seedDemoRecipes } from './recipes';
+import { seedDemoShopping } from './shopping';
 import { seedDemoTasks } from './tasks';
 
 export const DEMO_LOGINS = { owner: 'maya@example.com', adult: 'sam@example.com', child: 'leo@example.com' };
 
 export async function seedDemoContent(family: DemoFamily): Promise<void> {
   await seedDemoTasks(family);
+  await seedDemoShopping(family);
   await seedDemoCards(family);
   await seedDemoRecipes(family);
 }

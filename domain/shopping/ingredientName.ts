@@ -9,28 +9,31 @@ const ADVERB = buildAlternation(`
   evenly barely partially preferably about approximately finement grossièrement fraîchement fein grob frisch`);
 const PREPARATION = buildAlternation(`
   chopped minced diced sliced grated shredded crushed cubed crumbled melted softened sifted beaten peeled seeded
-  deseeded cored pitted stoned trimmed halved quartered mashed torn snipped packed squeezed julienned shaved rinsed
+  deseeded cored trimmed halved quartered mashed torn snipped packed squeezed julienned shaved rinsed
   drained washed cleaned scrubbed thawed defrosted chilled cooled warmed toasted cooked uncooked hulled shelled shucked
   deveined zested juiced divided separated smashed whisked pureed puréed cut cracked stemmed unpeeled hard_boiled
-  hard_cooked lukewarm room_temperature
+  hard_cooked poached steamed broiled sautéed sauteed leftover homemade store_bought packaged refrigerated lukewarm room_temperature
   (?:haché|émincé|râpé|fondu|ramolli|ciselé|coupé|pelé|épluché|battu|écrasé|tamisé|égoutté)e?s?
   (?:gehackt|gerieben|gewürfelt|geschmolzen|geschält|geschnitten|zerlassen|gepresst|gesiebt|lauwarm|weich)(?:e[nrs]?)?`);
 const SIZE = buildAlternation(`
   (?:extra_)?large (?:small|medium|large|good)_sized? medium_large medium small big jumbo heaping heaped scant generous
-  level rounded thin thick ripe good_quality best_quality high_quality
+  level rounded thin thick sm med lg [\\d/¼-¾⅐-⅞]+_(?:inch|cm)(?:_(?:thick|wide|long|chunks|cubes|pieces|dice))?
   gros(?:ses?)? (?:klein|mittelgroß|groß)e[nrs]?`);
 const DESCRIPTOR = `(?:${ADVERB}[ -]){0,2}(?:${PREPARATION}|${SIZE})`;
 
 /** Products that are sold prepared, so that the preparation is part of the name. */
 const PREPARED_PRODUCT =
   /^(?:(?:chopped|diced|crushed|peeled) tomatoes|minced (?:beef|lamb|pork|meat|turkey|chicken)|crushed (?:red pepper|pineapple)|sliced bread|cracked wheat|toasted sesame oil)/i;
-const LEADING_DESCRIPTOR = new RegExp(`^${DESCRIPTOR}(?:,| and| or| to)? |^${ADVERB} (?:ground )?`, 'i');
-const TRAILING_PREPARATION = new RegExp(` (?:${ADVERB} ){0,2}${PREPARATION}(?: (?:and|into|in|en|et|und) .*)?$`, 'i');
+const LEADING_DESCRIPTOR = new RegExp(`^${DESCRIPTOR},?(?: and| or| to)? |^${ADVERB} (?:ground )?`, 'i');
+const TRAILING_PREPARATION = new RegExp(
+  ` (?:${ADVERB} ){0,2}${PREPARATION}(?: (?:(?:and|into|in|with|according|en|et|und) |[\\d¼-¾⅐-⅞]).*)?$`,
+  'i',
+);
 const TRAILING_PURPOSE =
-  / (?:(?:or |plus )?(?:more )?to (?:taste|serve|garnish|decorate|finish|cover|dust|glaze)|for|plus|such as|like|as (?:needed|desired|required)|if (?:needed|desired|available)|at room|from|optional|pour|selon|au goût|facultatif|zum|zur|für|nach (?:geschmack|belieben|bedarf))(?: .*)?$/i;
+  / (?:(?:or |plus )?(?:more )?to (?:taste|serve|garnish|decorate|finish|cover|dust|glaze|grease|sprinkle|drizzle|brush|fry|coat|top)|(?:mixed|dissolved|soaked|combined) (?:with|in)|for|plus|such as|like|as (?:needed|desired|required)|if (?:needed|desired|available)|at room|from|optional|pour|selon|au goût|facultatif|zum|zur|für|nach (?:geschmack|belieben|bedarf))(?: .*)?$/i;
 /** An adjective before a comma, which therefore does not end the name: "boneless, skinless chicken". */
 const LISTED_ADJECTIVE =
-  /^(boneless|skinless|bone-in|skin-on|fresh|raw|firm|soft|cold|warm|hot|lean|sweet|tart|whole|organic|natural|plain|unsalted|salted|unsweetened|unbleached|roasted|dried|frozen|canned|long|light|dark|dry|crusty|creamy),/i;
+  /^(boneless|skinless|bone-in|skin-on|fresh|raw|firm|soft|cold|warm|hot|lean|sweet|tart|whole|organic|natural|plain|unsalted|salted|unsweetened|unbleached|roasted|dried|frozen|canned|long|light|dark|dry|crusty|creamy|fine|coarse|ripe),/i;
 
 function removeLeadingDescriptors(text: string): string {
   let name = text;

@@ -1,7 +1,7 @@
 import { normalizeLine } from '../input/text';
 import { isKnownProduct } from './aisles';
 import { removeBracketedNotes, removePreparation } from './ingredientName';
-import { readLeadingQuantity, readUnit } from './leadingQuantity';
+import { readLeadingQuantity, readUnit, removeUnitAdjective } from './leadingQuantity';
 import { scaleAmount, TERM_SEPARATOR } from './quantity';
 import { isMeasureUnit } from './units';
 
@@ -24,12 +24,12 @@ const EQUIVALENT_JOINER = /^ ?\/ ?/;
 /** What joins an amount to a further one, as in "1 cup plus 2 tbsp" and "1 lb 2 oz". */
 const ADDITION_JOINER = /^,? (?:(?:plus|and|\+) )?(?=[\d¼-¾⅐-⅞])/i;
 const FRUIT_PART =
-  /^(?:(?:finely|freshly|grated|pared|the|le) ){0,3}(?:juice|zest|rind|jus|zeste|saft|abrieb)(?: (?:and|&|et|und) (?:\w+ ){0,2}?\w+)? (?:of |from |de |d['’]|von )/i;
+  /^(?:(?:finely|freshly|grated|pared|the|le) ){0,3}(?:juice|zest|rind|peel|skin|seeds|leaves|jus|zeste|saft|abrieb)(?: (?:and|&|et|und) (?:\w+ ){0,2}?\w+)? (?:of |from |de |d['’]|von )/i;
 const UNCOUNTED_UNIT =
-  /^(?:(?:small|large|big|good|generous|a few|few) )?(?=(?:pinch|dash|handful|bunch|splash|knob|sprig|drizzle|drop|pincée|prise)(?:e?s)? )/i;
-const TRAILING_UNIT = /^(.+) (cloves?|sprigs?|stalks?|ribs?|sticks?|slices?|rashers?|bulbs?)$/i;
+  /^(?:(?:small|large|big|good|generous|(?:a )?few|several|(?:a )?couple(?: of)?) )?(?=(?:pinch|dash|handful|bunch|splash|knob|sprig|wedge|drizzle|drop|pincée|prise)(?:e?s)? )/i;
+const TRAILING_UNIT = /^(.+) (cloves?|sprigs?|stalks?|ribs?|sticks?|slices?|rashers?|bulbs?|wedges?|spears?)$/i;
 const NAME_ENDING_IN_UNIT =
-  /(?:whole|ground) cloves?$|(?:short|back|spare|pork|beef|prime) ribs?$|(?:fish|crab|bread) sticks?$/i;
+  /(?:whole|ground) cloves?$|(?:short|back|spare|pork|beef|prime) ribs?$|(?:fish|crab|bread) sticks?$|potato wedges$/i;
 
 function readJoinedMeasure(text: string, joiner: RegExp) {
   const joinerText = joiner.exec(text)?.[0];
@@ -51,12 +51,18 @@ function splitLeadingQuantity(line: string): ItemLine | undefined {
     if (!isEquivalent) terms.push(next.quantity);
     rest = next.rest;
   }
-  const name = rest.replace(/^[,:]? (?:[-–—] )?/, '').replace(PARTITIVE, '');
-  if (name) return { name, quantity: terms.join(TERM_SEPARATOR) };
+  const bracketed = first.unit && readJoinedMeasure(rest, /^ \(/);
+  if (bracketed?.rest.startsWith(')')) rest = bracketed.rest.slice(1);
 
-  // In "6 rolls" and "4 cloves", the word that looks like a unit is the item.
-  const [, count, word] = /^(\S+) (.+)$/.exec(line) ?? [];
-  return count && word && first.unit && !isMeasureUnit(first.unit) ? { name: word, quantity: count } : undefined;
+  // In "6 rolls" and "4 cloves, ground", the word that looks like a unit is the item.
+  const isUnitTheItem = first.unit && !isMeasureUnit(first.unit) && /^(?:,|$)/.test(rest);
+  const [, count, words] = /^([\d¼-¾⅐-⅞/-]+) (\D+)$/.exec(line) ?? [];
+  if (isUnitTheItem && count && words) return { name: words, quantity: count };
+
+  const name = rest.replace(/^[,:]? (?:[-–—] )?/, '');
+  return name
+    ? { name: first.unit ? name.replace(PARTITIVE, '') : name, quantity: terms.join(TERM_SEPARATOR) }
+    : undefined;
 }
 
 /** A bare number after a name, as in "omega 3" and "nappies size 4", is a count only after a known product. */
@@ -116,9 +122,16 @@ export function parseIngredientLine(text: string): ItemLine {
   const line = removeListMarker(text);
   const wholeLine = { name: line || normalizeLine(text), quantity: null };
   if (line.length > MAX_PARSED_LENGTH) return wholeLine;
-  const { name, quantity } = splitQuantity(line.replace(FRUIT_PART, ''));
+  const ingredient = line
+    .replace(/^optional:? /i, '')
+    .replace(FRUIT_PART, '')
+    .replace(/ or (?:more|so|less)(?= )/i, '');
+  const { name, quantity } = splitQuantity(ingredient);
   const words = removeBracketedNotes(name).trim();
-  const item = extractUnit({ name: removePreparation(quantity ? words.replace(PARTITIVE, '') : words), quantity });
+  const item = extractUnit({
+    name: removePreparation(quantity ? words.replace(PARTITIVE, '') : words),
+    quantity: quantity && removeUnitAdjective(quantity),
+  });
   return item.name ? item : wholeLine;
 }
 

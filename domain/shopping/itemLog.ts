@@ -58,7 +58,9 @@ export function removeAdds(log: LogEntry[], addIds: Set<string>): LogEntry[] {
 function listCountedEntries(log: LogEntry[]): LogEntry[] {
   const editIndex = log.findLastIndex(({ kind }) => kind === 'edit');
   const edit = log[editIndex];
-  return [...(edit ? [edit] : []), ...listActiveAdds(log.slice(editIndex + 1))];
+  const laterAdds = listActiveAdds(log.slice(editIndex + 1));
+  // An edit goes with the last of the adds that it replaced.
+  return edit && listActiveAdds(log).length > laterAdds.length ? [edit, ...laterAdds] : laterAdds;
 }
 
 function sumQuantities(entries: LogEntry[]): string | null {

@@ -1,7 +1,7 @@
 import { DomainError, parseInput } from '../errors';
 import type { OpDraft, OpPayload } from '../sync/protocol';
 import { createBaseRow, getFieldStamp, mergeFields } from '../sync/row';
-import { assertIdUnused, requireRow, type RowQuery } from '../sync/rowStore';
+import { assertIdUnused, createIdQueries, requireRow, type RowQuery } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { pickEarlier, pickLater } from '../time/timestamps';
 import { guessAisle } from './aisles';
@@ -35,7 +35,7 @@ export function insertItem(payload: OpPayload, context: OpContext): void {
     quantity,
     aisle: history.aisle ?? aisle ?? guessAisle(name, language),
     done,
-    recipe_id,
+    recipe_id: recipe_id && store.get('recipes', recipe_id) ? recipe_id : null,
     added_by: actor.id,
     deleted_at: null,
     log,
@@ -77,7 +77,7 @@ function markAdds(kind: 'withdraw' | 'restore', id: string, addIds: string[], co
     const item = resolveItem(store, rowId);
     const adds = [...remainingIds].flatMap((addId) => findAdd(item.log, addId) ?? []);
     for (const add of adds) remainingIds.delete(add.id);
-    const entries = adds.filter(({ at }) => at <= stamp).map((add) => ({ kind, id: add.id, at: stamp }));
+    const entries = adds.map((add) => ({ kind, id: add.id, at: pickLater(stamp, add.at) }));
     if (entries.length > 0) appendEntries(item, entries, context);
   }
 }
@@ -105,19 +105,9 @@ function renameItem(id: string, name: string, context: OpContext): void {
   const renamed = mergeFields(resolveItem(store, id), { name }, stamp);
   store.put('shopping_items', { ...renamed, match_key: null, relisted_at: pickLater(stamp, item.relisted_at ?? '') });
   parts.forEach((part) => mergeIfDuplicate(part.id, context));
-}
-
-/**
- * Runs `change` on the item `id` as it was at the op's stamp. An op from before the item was merged as a whole
- * applies to that item alone, which then merges again if it is still a duplicate.
- */
-function changeItem(id: string, isUndo: boolean, context: OpContext, change: () => void): void {
-  const row = requireRow(context.store, 'shopping_items', id);
-  const precedesMerge = row.merged_into && row.relisted_at && (isUndo || context.stamp < row.relisted_at);
-  if (precedesMerge && !unmergeItem(row, context)) return;
-  const add = findAdd(resolveItem(context.store, id).log, id);
-  if (context.stamp >= (add?.at ?? row.created_at)) change();
-  if (precedesMerge) mergeIfDuplicate(id, context);
+  // A corrected typo must not come back as a suggestion.
+  recordNameUse({ name: item.name, addCountChange: -1 }, context);
+  recordNameUse({ name, addCountChange: 1 }, context);
 }
 
 function applyChanges(id: string, changes: ItemChanges, context: OpContext): void {
@@ -147,20 +137,30 @@ function listAddsToRestore(id: string, { store }: OpContext): string[] {
 }
 
 export function updateItem(payload: OpPayload, opContext: OpContext): void {
+  const { id } = payload;
+  const { store } = opContext;
   const changes = parseInput(itemChangesSchema, payload);
-  const context = { ...opContext, stamp: pickEarlier(opContext.stamp, changes.reverts_at ?? opContext.stamp) };
-  changeItem(payload.id, changes.reverts_at !== undefined, context, () => applyChanges(payload.id, changes, context));
+  const stamp = pickEarlier(opContext.stamp, changes.reverts_at ?? opContext.stamp);
+  const context = { ...opContext, stamp };
+
+  // A change from before an item was merged whole applies to that item alone, which then merges again if it must.
+  const row = requireRow(store, 'shopping_items', id);
+  const precedesMerge = row.merged_into && row.relisted_at && (changes.reverts_at || stamp < row.relisted_at);
+  if (precedesMerge && !unmergeItem(row, context)) return;
+  const addedAt = findAdd(resolveItem(store, id).log, id)?.at ?? row.created_at;
+  if (stamp >= addedAt) applyChanges(id, changes, context);
+  if (precedesMerge) mergeIfDuplicate(id, context);
 }
 
 export function deleteItem(payload: OpPayload, context: OpContext): void {
   const { id } = payload;
   const { add_ids: addIds, reverts_add: revertsAdd } = parseInput(itemDeletionSchema, payload);
-  changeItem(id, false, context, () => {
-    const item = resolveItem(context.store, id);
-    if (revertsAdd) recordNameUse({ name: item.name, addCountChange: -1 }, context);
-    if (revertsAdd || addIds || item.id !== id) markAdds('withdraw', id, addIds ?? [id], context);
-    else appendEntries(item, [createEntry('delete', item, id, context)], context);
-  });
+  if (context.stamp < requireRow(context.store, 'shopping_items', id).created_at) return;
+
+  const item = resolveItem(context.store, id);
+  if (revertsAdd) recordNameUse({ name: item.name, addCountChange: -1 }, context);
+  if (revertsAdd || addIds || item.id !== id) markAdds('withdraw', id, addIds ?? [id], context);
+  else appendEntries(item, [createEntry('delete', item, id, context)], context);
 }
 
 export function listItemQueries({ payload }: OpDraft): RowQuery[] {
@@ -170,5 +170,6 @@ export function listItemQueries({ payload }: OpDraft): RowQuery[] {
   return [
     { table: 'shopping_items', criteria: { match_key: nameKey } },
     { table: 'shopping_names', criteria: { name_key: nameKey } },
+    ...createIdQueries('recipes', [payload.recipe_id]),
   ];
 }

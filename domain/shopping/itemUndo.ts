@@ -1,4 +1,4 @@
-import { difference, pickBy } from 'es-toolkit';
+import { pickBy, union } from 'es-toolkit';
 
 import type { OpDraft } from '../sync/protocol';
 import type { RowReader } from '../sync/rowStore';
@@ -27,8 +27,8 @@ export function buildItemUndoOp({ op, payload }: OpDraft, before: RowReader, aft
 
   const itemBefore = resolveItem(before, id);
   if ('deleted_at' in payload) {
-    const ownAddIds = itemBefore.deleted_at ? difference(listActiveAddIds(itemBefore), [id]) : [];
-    return { table, op: 'delete', payload: { id, add_ids: payload.add_ids ?? [id, ...ownAddIds] } };
+    const restoredAddIds = union([id], itemBefore.deleted_at ? listActiveAddIds(itemBefore) : []);
+    return { table, op: 'delete', payload: { id, add_ids: payload.add_ids ?? restoredAddIds } };
   }
   const earlierValues = pickBy(itemBefore, (_value, field) => field in payload);
   return { table, op: 'update', payload: { ...earlierValues, id, reverts_at: resolveItem(after, id).updated_at } };

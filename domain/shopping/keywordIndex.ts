@@ -1,7 +1,8 @@
 import { maxBy } from 'es-toolkit';
 
+import { foldText } from '../input/text';
 import type { DefaultAisle } from './aisleOrder';
-import { getNameKey, listWordStems } from './names';
+import { listWords, stemWords } from './names';
 
 /** One language's grocery words. Every string is a comma-separated list of phrases. */
 export interface Vocabulary {
@@ -19,8 +20,6 @@ export interface Vocabulary {
   keywords: Record<DefaultAisle, string>;
 }
 
-type PhraseTable = Map<string, DefaultAisle>;
-
 interface PhraseMatch {
   aisle: DefaultAisle;
   startIndex: number;
@@ -29,18 +28,29 @@ interface PhraseMatch {
 
 const MAX_PHRASE_WORD_COUNT = 6;
 const MIN_COMPOUND_PART_LENGTH = 3;
-/** German plural and linking endings, which stemming leaves alone. */
+/** German plural and adjective endings, which stemming leaves alone. */
 const COMPOUND_ENDINGS = ['', 'n', 'e', 'en', 'er'];
 
-function getPhraseKey(phrase: string): string {
-  return listWordStems(phrase).join(' ');
+/** Aisles by phrase. A phrase as written outranks its stem, which tells "pâté" from "pâtes". */
+class PhraseTable {
+  private readonly aislesByPhrase = new Map<string, DefaultAisle>();
+  private readonly aislesByStem = new Map<string, DefaultAisle>();
+
+  constructor(phrasesByAisle: Vocabulary['markers']) {
+    for (const [aisle, phrases] of Object.entries(phrasesByAisle) as [DefaultAisle, string][]) {
+      for (const phrase of phrases.split(',').map((text) => listWords(text).join(' '))) {
+        this.aislesByPhrase.set(phrase, aisle);
+        this.aislesByStem.set(stemWords(foldText(phrase)), aisle);
+      }
+    }
+  }
+
+  findAisle(phrase: string): DefaultAisle | undefined {
+    return this.aislesByPhrase.get(phrase) ?? this.aislesByStem.get(stemWords(foldText(phrase)));
+  }
 }
 
-function buildPhraseTable(phrasesByAisle: Vocabulary['markers'], getKey = getPhraseKey): PhraseTable {
-  const entries = Object.entries(phrasesByAisle) as [DefaultAisle, string][];
-  return new Map(entries.flatMap(([aisle, phrases]) => phrases.split(',').map((phrase) => [getKey(phrase), aisle])));
-}
-
+/** By start, and then longest first. */
 function listMatches(words: string[], findAisle: (phrase: string) => DefaultAisle | undefined): PhraseMatch[] {
   const matches: PhraseMatch[] = [];
   for (let startIndex = 0; startIndex < words.length; startIndex++) {
@@ -56,50 +66,43 @@ function listMatches(words: string[], findAisle: (phrase: string) => DefaultAisl
 /** Finds the aisle of a name in one language: that of the longest phrase around its main noun. */
 export class KeywordIndex {
   private readonly keywords: PhraseTable;
-  /** Keyed with accents, which tell "pâté" from "pâtes". */
-  private readonly exactKeywords: PhraseTable;
   private readonly markers: PhraseTable;
   private readonly freshKeywords: PhraseTable;
   private readonly freshWords: Set<string>;
   private readonly prepositions: Set<string>;
 
   constructor(private readonly vocabulary: Vocabulary) {
-    this.keywords = buildPhraseTable(vocabulary.keywords);
-    this.exactKeywords = buildPhraseTable(vocabulary.keywords, getNameKey);
-    this.markers = buildPhraseTable(vocabulary.markers);
-    this.freshKeywords = buildPhraseTable(vocabulary.freshKeywords);
-    this.freshWords = new Set(listWordStems(vocabulary.freshWords));
-    this.prepositions = new Set(listWordStems(vocabulary.prepositions));
+    this.keywords = new PhraseTable(vocabulary.keywords);
+    this.markers = new PhraseTable(vocabulary.markers);
+    this.freshKeywords = new PhraseTable(vocabulary.freshKeywords);
+    this.freshWords = new Set(listWords(vocabulary.freshWords));
+    this.prepositions = new Set(listWords(vocabulary.prepositions));
   }
 
-  findExactAisle(name: string): DefaultAisle | undefined {
-    return this.exactKeywords.get(getNameKey(name)) ?? this.keywords.get(getPhraseKey(name));
+  findWholeNameAisle(name: string): DefaultAisle | undefined {
+    return this.keywords.findAisle(listWords(name).join(' '));
   }
 
   findAisle(name: string): DefaultAisle | undefined {
-    const words = listWordStems(name);
+    const words = listWords(name);
     const [firstClause = ''] = name.split(/[,(]/);
     return (
-      this.findExactAisle(name) ??
-      this.findMarkedAisle(words) ??
-      this.findHeadAisle(listWordStems(firstClause), words) ??
-      this.findHeadAisle(words, words) ??
-      this.findModifierAisle(words)
+      this.findWholeNameAisle(name) ??
+      listMatches(words, (phrase) => this.markers.findAisle(phrase))[0]?.aisle ??
+      this.findPrefixAisle(words, this.markers) ??
+      // As in an index: "ginger, ground".
+      this.findWholeNameAisle(`${name.slice(firstClause.length)} ${firstClause}`) ??
+      this.findHeadAisle(listWords(firstClause), words) ??
+      this.findHeadAisle(listWords(name.slice(firstClause.length)), words) ??
+      this.findPrefixAisle(words, this.keywords)
     );
-  }
-
-  private findMarkedAisle(words: string[]): DefaultAisle | undefined {
-    return listMatches(words, (phrase) => this.markers.get(phrase))[0]?.aisle;
   }
 
   private findHeadAisle(words: string[], allWords: string[]): DefaultAisle | undefined {
     const isFresh = allWords.some((word) => this.freshWords.has(word));
     const matches = listMatches(
       words,
-      (phrase) =>
-        (isFresh ? this.freshKeywords.get(phrase) : undefined) ??
-        this.keywords.get(phrase) ??
-        this.findCompoundAisle(phrase),
+      (phrase) => (isFresh ? this.freshKeywords.findAisle(phrase) : undefined) ?? this.findPhraseAisle(phrase),
     );
     if (this.vocabulary.headPosition === 'first') return matches[0]?.aisle;
 
@@ -109,28 +112,27 @@ export class KeywordIndex {
   }
 
   /** A compound belongs where its last noun does. The longest known one counts: "Kokosmilch" before "Milch". */
-  private findCompoundAisle(word: string): DefaultAisle | undefined {
-    if (!this.vocabulary.hasCompounds || word.includes(' ')) return undefined;
-    const stems = COMPOUND_ENDINGS.filter((ending) => word.endsWith(ending)).map((ending) =>
-      word.slice(0, word.length - ending.length),
-    );
-    for (let index = 0; index < word.length; index = Math.max(index + 1, MIN_COMPOUND_PART_LENGTH)) {
-      for (const stem of stems) {
-        const head = stem.slice(index);
+  private findPhraseAisle(phrase: string): DefaultAisle | undefined {
+    if (!this.vocabulary.hasCompounds) return this.keywords.findAisle(phrase);
+    const endings = COMPOUND_ENDINGS.filter((ending) => phrase.endsWith(ending));
+    const maxStartIndex = phrase.includes(' ') ? 0 : phrase.length - 2;
+    for (let index = 0; index <= maxStartIndex; index = Math.max(index + 1, MIN_COMPOUND_PART_LENGTH)) {
+      for (const ending of endings) {
+        const noun = phrase.slice(index, phrase.length - ending.length);
         // A very short noun, such as "Öl", counts only without an ending.
-        const aisle = (stem === word || head.length >= MIN_COMPOUND_PART_LENGTH) && this.keywords.get(head);
+        const aisle = (ending === '' || noun.length >= MIN_COMPOUND_PART_LENGTH) && this.keywords.findAisle(noun);
         if (aisle) return aisle;
       }
     }
     return undefined;
   }
 
-  /** When a compound's last noun is unknown, its first is the best hint: "Lachsseite". */
-  private findModifierAisle(words: string[]): DefaultAisle | undefined {
+  /** Looks up the start of a compound: the marker in "Tiefkühlerbsen", or the one known noun in "Lachsseite". */
+  private findPrefixAisle(words: string[], table: PhraseTable): DefaultAisle | undefined {
     if (!this.vocabulary.hasCompounds) return undefined;
     for (const word of words) {
       for (let length = word.length - 1; length > MIN_COMPOUND_PART_LENGTH; length--) {
-        const aisle = this.keywords.get(word.slice(0, length));
+        const aisle = table.findAisle(word.slice(0, length));
         if (aisle) return aisle;
       }
     }

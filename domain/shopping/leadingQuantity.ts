@@ -9,6 +9,13 @@ export interface LeadingQuantity {
   rest: string;
 }
 
+interface UnitMatch {
+  unit: Unit;
+  label: string;
+  rest: string;
+}
+
+const PACKAGE_UNIT_IDS = ['bag', 'bottle', 'box', 'can', 'carton', 'jar', 'pack', 'package', 'packet', 'tub'];
 const LEADING_RANGE = new RegExp(`^${RANGE_SOURCE}`, 'i');
 const NUMBER_WORDS = [
   'one two three four five six seven eight nine ten eleven twelve',
@@ -26,14 +33,14 @@ const SPELLED_NUMBERS = [
 const NUMBERED_NAME =
   /^(?:00|7[ -]?up\b|5[ -]spice|7[ -]spice|4[ -][ée]pices|4[ -]quarts$|[345][ -](?:cheese (?:pizza|blend|sauce)|fromages$|bean |baies)|1000 island|3 musketeers|5 alive|1664\b|\d+[ -](?:in[ -]1\b|en[ -]1\b|grain\b|korn|volts?\b|v\b|watts?\b|w\b|ply\b|hour\b|minute\b|percent\b|prozent)|[\d.,]+ ?%|\d\d\/\d\d )/i;
 const UNIT_ADJECTIVE =
-  /^ (?:(?:very|extra) )?(?:large|medium|small|big|little|heaped|heaping|level|rounded|scant|generous|good|packed|thin|thick|fat|whole|full|petite?s?|grande?s?|gros(?:ses?)?|belles?|bonnes?|kleine[rs]?|gro(?:ß|ss)e[rs]?|gehäufter?|gestrichener?|geh\.|gestr\.)(?:[- ]sized?)?(?= )/i;
+  / (?:(?:very|extra|loosely|lightly|firmly|tightly) )?(?:large|medium|small|lg|med|sm|big|little|heaped|heaping|level|rounded|scant|generous|good|packed|thin|thick|fat|full|petite?s?|grande?s?|gros(?:ses?)?|belles?|bonnes?|kleine[rs]?|gro(?:ß|ss)e[rs]?|gehäufter?|gestrichener?|geh\.|gestr\.)(?:[- ]sized?)?(?= )/i;
 /** Names that start with the spelling of a unit. */
 const UNIT_LIKE_NAME =
-  /^ (?:rib[ -](?:eye|roast)|t[ -](?:bone|shirt)|(?:can|bottle|tin) (?:opener|brush|foil)|pound cake$|pot (?:roast|noodle|pie)|cube steak|cup noodle|glass (?:cleaner|noodle)|leaf (?:lettuce|tea)|gram flour$|head (?:and|&) )/i;
+  /^ (?:rib[ -](?:eye|roast)|t[ -](?:bone|shirt)|c batter|(?:can|bottle|tin) (?:opener|brush|foil)|pound cake$|pot (?:roast|noodle|pie)|cube steak|cup noodle|glass (?:cleaner|noodle)|leaf (?:lettuce|tea)|gram flour$|head (?:and|&) )/i;
 const MAX_UNIT_WORD_COUNT = 3;
 
 /** Reads the longest unit that `text` starts with. */
-export function readUnit(text: string): { unit: Unit; label: string; rest: string } | undefined {
+export function readUnit(text: string): UnitMatch | undefined {
   if (UNIT_LIKE_NAME.test(text)) return undefined;
   const phrase = /^[ -]?\p{L}(?:[\p{L}. -]|\(s\)){0,30}/u.exec(text)?.[0] ?? '';
   const words = [...phrase.matchAll(/\p{L}[\p{L}-]*(?:\.|\(s\))?/gu)].slice(0, MAX_UNIT_WORD_COUNT);
@@ -42,30 +49,51 @@ export function readUnit(text: string): { unit: Unit; label: string; rest: strin
     const label = text.slice(0, endIndex).replace(/^[ -]/, '');
     const unit = findUnit(label);
     const rest = text.slice(endIndex);
-    if (unit && !/^['’\d]/.test(rest)) return { unit, label, rest };
+    if (unit && !/^['’&\d]/.test(rest)) return { unit, label, rest };
   }
   return undefined;
 }
 
-/** Reads a container and its size, as in "(14 ounce) can", "400g tins" and "x 400g". */
-function readPackage(text: string): { unit: Unit | undefined; label: string; rest: string } | undefined {
-  const [opening = '', bracket] = /^ ?(?:[x×] ?)?(\()?/i.exec(text) ?? [];
-  const number = LEADING_RANGE.exec(text.slice(opening.length))?.[0];
-  const size = number && readUnit(text.slice(opening.length + number.length));
-  if (!opening || !size || !(isMeasureUnit(size.unit) || isLengthUnit(size.unit))) return undefined;
+/** Also reads an adjective before the unit, as in "large bags". */
+function readDescribedUnit(text: string): UnitMatch | undefined {
+  const match = UNIT_ADJECTIVE.exec(text);
+  const adjective = match?.index === 0 ? match[0] : '';
+  const unitMatch = readUnit(text.slice(adjective.length));
+  return unitMatch && { ...unitMatch, label: `${adjective} ${unitMatch.label}`.trim() };
+}
 
-  const afterSize = size.rest.replace(bracket ? /^[^()]{0,40}\)/ : /^(?:\/[^ ]{1,12}(?: oz)?| \([^()]{1,20}\))/, '');
-  const container = readUnit(afterSize.replace(UNIT_ADJECTIVE, ''));
-  const sizeText = `${number} ${size.label}`;
-  if (container) return { ...container, label: `(${sizeText}) ${container.label}` };
-  return isLengthUnit(size.unit) ? undefined : { unit: undefined, label: `(${sizeText})`, rest: afterSize };
+export function removeUnitAdjective(quantity: string): string {
+  return quantity.replace(UNIT_ADJECTIVE, '');
+}
+
+/** Reads the size of a package, as in "(14 ounce)", "400g/14oz" and "x 400g". */
+function readSize(text: string): UnitMatch | undefined {
+  const [opening = '', bracket] = /^ ?(?:[x×] ?)?(\()?/i.exec(text) ?? [];
+  const number = opening && LEADING_RANGE.exec(text.slice(opening.length))?.[0];
+  const size = number && readUnit(text.slice(opening.length + number.length));
+  if (!size || !(isMeasureUnit(size.unit) || isLengthUnit(size.unit))) return undefined;
+  const closing = (bracket ? /^(?: each| ?\/[^()]{1,15})?\)/ : /^(?:\/\S{1,12}(?: oz)?| \(\d[^()]{1,12}\))?/).exec(
+    size.rest,
+  );
+  return closing
+    ? { ...size, label: `(${number} ${size.label})`, rest: size.rest.slice(closing[0].length) }
+    : undefined;
+}
+
+/** Reads a container and its size, in either order. The label puts the size first: "(14 ounce) cans". */
+function readPackage(text: string): UnitMatch | undefined {
+  const leadingSize = readSize(text);
+  const container = readDescribedUnit(leadingSize?.rest ?? text);
+  const size = leadingSize ?? (container?.rest.startsWith(' (') ? readSize(container.rest) : undefined);
+  if (!size || !container || isMeasureUnit(container.unit)) return undefined;
+  return { ...container, label: `${size.label} ${container.label}`, rest: (leadingSize ? container : size).rest };
 }
 
 function replaceNumberWord(text: string): string {
   const spelled = SPELLED_NUMBERS.find(({ pattern }) => pattern.test(text));
   if (spelled) return text.replace(spelled.pattern, spelled.digits);
   const afterArticle = /^an?( .*)$/i.exec(text)?.[1];
-  return afterArticle && readUnit(afterArticle.replace(UNIT_ADJECTIVE, '')) ? `1${afterArticle}` : text;
+  return afterArticle && readDescribedUnit(afterArticle) ? `1${afterArticle}` : text;
 }
 
 /** Reads the quantity that `text` starts with: "2", "2x", "500g", "1 ½ cups", "a dozen", "2 (14 oz) cans". */
@@ -77,16 +105,16 @@ export function readLeadingQuantity(text: string): LeadingQuantity | undefined {
 
   // "400g tin tomatoes" is one tin.
   const singlePackage = readPackage(` ${line}`);
-  if (
-    singlePackage?.unit &&
-    /^(?:can|jar|bottle|pack|package|packet|bag|box|carton|tub)$/.test(singlePackage.unit.id)
-  ) {
+  if (singlePackage && PACKAGE_UNIT_IDS.includes(singlePackage.unit.id)) {
     return { ...singlePackage, quantity: `1 ${singlePackage.label}` };
   }
 
   const afterMultiplier = afterNumber.replace(/^ ?[x×](?= |$)/i, '');
-  const measure = readPackage(afterNumber) ?? readUnit(afterMultiplier.replace(UNIT_ADJECTIVE, ''));
-  if (measure?.unit && isLengthUnit(measure.unit)) return undefined;
-  if (measure) return { ...measure, quantity: `${number} ${measure.label}` };
+  const measure = readPackage(afterNumber) ?? readDescribedUnit(afterMultiplier);
+  if (measure) return isLengthUnit(measure.unit) ? undefined : { ...measure, quantity: `${number} ${measure.label}` };
+
+  const size = readSize(afterNumber);
+  if (size && isMeasureUnit(size.unit))
+    return { quantity: `${number} ${size.label}`, unit: undefined, rest: size.rest };
   return /^(?: |$)/.test(afterMultiplier) ? { quantity: number, unit: undefined, rest: afterMultiplier } : undefined;
 }

@@ -1,4 +1,5 @@
-import { foldText } from '../input/text';
+/** Plurals that name a different product from their singular. */
+const DISTINCT_PLURALS = ['peppers', 'mints'];
 
 /** Maps a singular and its simple plural to one stem, which need not be a word: berry and berries are "berri". */
 function stemWord(word: string): string {
@@ -22,10 +23,15 @@ export function stemWords(text: string): string {
 /** Two names are the same item when their keys are equal. Accents count, since pâté is not pâtes. */
 export function getNameKey(name: string): string {
   const plainName = name.normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
-  return stemWords(plainName);
+  return DISTINCT_PLURALS.includes(plainName) ? plainName : stemWords(plainName);
 }
 
-/** The stemmed words of `text`, without accents or punctuation. */
-export function listWordStems(text: string): string[] {
-  return stemWords(foldText(text)).match(/[\p{L}\p{N}]+/gu) ?? [];
+/** The words of `text` in lower case, without punctuation. */
+export function listWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
 }

@@ -1,7 +1,7 @@
 import { numericQuantity } from 'numeric-quantity';
 
 const FRACTION = String.raw`(?:[¼-¾⅐-⅞]|\d{1,2}[/⁄][1-9]\d?(?!\d))`;
-const DECIMAL = String.raw`(?:[1-9]\d{0,2}(?:,\d{3}){1,2}(?:\.\d{1,6})?(?!\d)|\d{1,2} \d00(?= ?(?:g|ml)\b)|\d{1,9}(?:[.,]\d{1,9})?|\.\d{1,6})`;
+const DECIMAL = String.raw`(?:[1-9]\d{0,2}(?:,\d{3}){1,2}(?:\.\d{1,6})?(?!\d)|\d{1,2} 000(?= ?(?:g|ml)\b)|\d{1,9}(?:[.,]\d{1,9})?|\.\d{1,6})`;
 const NUMBER = String.raw`(?:\d{1,4}(?: and |[ -])${FRACTION}|\d{0,4}[¼-¾⅐-⅞]|${FRACTION}|${DECIMAL})`;
 
 /** The source of a pattern for a number or a range. It captures the two ends. */

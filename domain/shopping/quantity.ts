@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { memoize, sortBy, sumBy } from 'es-toolkit';
 
 import { getNameKey } from './names';
 import { formatDecimal, formatFraction, hasFraction, parseNumber, RANGE_SOURCE } from './numbers';
@@ -88,9 +88,12 @@ export function mergeQuantities(quantities: (string | null)[]): string | null {
   if (quantities.length <= 1) return quantities[0] ?? null;
   const groups = new Map<string, { text: string; amounts: Amount[] }>();
   const texts = quantities.flatMap((quantity) => (quantity ?? UNSPECIFIED_TERM).split(TERM_SEPARATOR));
-  for (const text of texts.filter((term) => term !== UNSPECIFIED_TERM)) {
+  const parseTerm = memoize((text: string) => {
     const amount = parseAmount(text);
-    const key = getTermKey(text, amount);
+    return { amount, key: getTermKey(text, amount) };
+  });
+  for (const text of texts.filter((term) => term !== UNSPECIFIED_TERM)) {
+    const { amount, key } = parseTerm(text);
     const group = groups.get(key) ?? { text, amounts: [] };
     if (amount) group.amounts.push(amount);
     groups.set(key, group);

@@ -65,3 +65,8 @@ export const aisleOrderChangesSchema = z.object({
   /** Moves the items and remembered choices of one aisle to its new name. */
   renamed: z.object({ from: aisleNameSchema, to: aisleNameSchema }).optional(),
 });
+
+export function createAisleFormSchema(takenNames: string[]) {
+  const isUnused = (name: string) => !takenNames.map(foldText).includes(foldText(name));
+  return z.object({ name: aisleNameSchema.refine(isUnused, { params: { code: 'aisle_exists' } }) });
+}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScrollBody } from '../../components/ScrollBody';
 import { Screen } from '../frame/Screen';
+import { ShoppingSummary } from '../shopping/ShoppingSummary';
 import { ReminderQuestionCard } from '../notifications/ReminderQuestionCard';
 import { FirstSteps } from './FirstSteps';
 import { HomeHero } from './HomeHero';
@@ -16,6 +17,7 @@ export default function HomeScreen() {
         <ReminderQuestionCard />
         <MyDay />
         <FirstSteps />
+        <ShoppingSummary />
       </ScrollBody>
     </Screen>
   );

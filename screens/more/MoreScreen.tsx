@@ -23,6 +23,7 @@ export default function MoreScreen() {
           <ListRow emoji="🔧" title={t('maintenance.title')} onPress={() => navigate('Maintenance')} />
           <ListRow emoji="📊" title={t('tasks.activity.title')} onPress={() => navigate('Activity')} />
           <ListRow emoji="💳" title={t('cards.title')} onPress={() => navigate('Cards')} />
+          <ListRow emoji="🧭" title={t('shopping.aisleOrder.title')} onPress={() => navigate('AisleOrder')} />
           {isAdult(member) && (
             <ListRow emoji="🏠" title={t('members.household.title')} onPress={() => navigate('HouseholdSettings')} />
           )}

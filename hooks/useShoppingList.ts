@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import { useHouseholdSession } from '../contexts/HouseholdContext';
+import { listAisles } from '../domain/shopping/aisleOrder';
+import { listSuggestions, rankAbsentNames } from '../domain/shopping/suggestions';
+import type { ShoppingItem } from '../domain/shopping/types';
+import { isLive } from '../domain/sync/row';
+import { useRow, useRows } from './useRows';
+
+/** The open and ticked items, in no particular order. */
+export function useShoppingItems(): ShoppingItem[] {
+  const rows = useRows('shopping_items');
+  return useMemo(() => rows.filter(isLive), [rows]);
+}
+
+export function useAisles(): string[] {
+  const order = useRow('aisle_orders', useHouseholdSession().householdId);
+  return useMemo(() => listAisles(order), [order]);
+}
+
+export function useSuggestions(typedName: string): string[] {
+  const names = useRows('shopping_names');
+  const items = useRows('shopping_items');
+  const rankedNames = useMemo(() => rankAbsentNames(names, items), [names, items]);
+  return useMemo(() => listSuggestions(rankedNames, typedName), [rankedNames, typedName]);
+}
