@@ -6,8 +6,10 @@ import { Share } from 'react-native';
 import { NativeBarcodeScanner } from './components/NativeBarcodeScanner';
 import { NativeDateTimeInput } from './components/NativeDateTimeInput';
 import { createDeviceBrightness } from './lib/device/brightness';
+import { deviceCalendars } from './lib/device/calendars';
 import { deviceCamera } from './lib/device/camera';
 import { subscribeToConnectivity } from './lib/device/connectivity';
+import { openConsentPage } from './lib/device/consentBrowser';
 import { downloadFile } from './lib/device/fileDownloader';
 import { createGoogleAccountPicker } from './lib/device/googleSignIn';
 import { deviceNotifications } from './lib/device/notifications';
@@ -31,6 +33,8 @@ export function createDeviceServices(): Services {
       iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     }),
     downloadFile,
+    deviceCalendars,
+    openConsentPage,
     shareText: async (message) => void (await Share.share({ message })),
     openSystemSettings: openSettings,
     camera: deviceCamera,

@@ -8,28 +8,40 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 
-export interface DialogContent {
+export interface DialogContent<Value> {
   title: string;
   message: string;
-  confirmLabel: string;
+  choices: { value: Value; label: string }[];
   cancelLabel?: string;
   isDestructive?: boolean;
 }
 
-interface DialogProps extends DialogContent {
-  onAnswer(isConfirmed: boolean): void;
+interface DialogProps<Value> extends DialogContent<Value> {
+  /** Null cancels. */
+  onAnswer(value: Value | null): void;
 }
 
-export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }: DialogProps) {
+/** A single choice sits beside Cancel. Several are stacked above it. */
+export function Dialog<Value>({ title, message, choices, cancelLabel, isDestructive, onAnswer }: DialogProps<Value>) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const isStacked = choices.length > 1;
+  const choiceVariant = isStacked ? 'tinted' : 'primary';
+  const cancelButton = (
+    <Button
+      variant="outlined"
+      label={cancelLabel ?? t('common.cancel')}
+      onPress={() => onAnswer(null)}
+      style={styles.button}
+    />
+  );
   return (
     <Modal
       transparent
       statusBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={() => onAnswer(false)}
+      onRequestClose={() => onAnswer(null)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
         <Card style={styles.dialog}>
@@ -37,19 +49,18 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
             {title}
           </AppText>
           <AppText color="secondaryText">{message}</AppText>
-          <View style={layout.wrappingRow}>
-            <Button
-              variant="outlined"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onAnswer(false)}
-              style={styles.button}
-            />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-              style={styles.button}
-            />
+          <View style={isStacked ? layout.column : layout.wrappingRow}>
+            {!isStacked && cancelButton}
+            {choices.map(({ value, label }) => (
+              <Button
+                key={label}
+                variant={isDestructive ? 'danger' : choiceVariant}
+                label={label}
+                onPress={() => onAnswer(value)}
+                style={styles.button}
+              />
+            ))}
+            {isStacked && cancelButton}
           </View>
         </Card>
       </ScrollView>

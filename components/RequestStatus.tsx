@@ -7,7 +7,8 @@ import { SlowCallOverlay } from './SlowCallOverlay';
 interface RequestStatusProps {
   /** A React Query mutation. */
   request: { isPending: boolean; error: Error | null };
-  onRetry(): void;
+  /** Omitted where the form's own button retries. */
+  onRetry?(): void;
 }
 
 /** The slow-call spinner and the error, with a retry where one can help, of a call that needs a connection. */
@@ -15,6 +16,6 @@ export function RequestStatus({ request, onRetry }: RequestStatusProps) {
   const { t } = useTranslation();
   if (request.isPending) return <SlowCallOverlay />;
   if (!request.error) return null;
-  const action = isRetryable(request.error) ? { label: t('common.retry'), onPress: onRetry } : undefined;
+  const action = onRetry && isRetryable(request.error) ? { label: t('common.retry'), onPress: onRetry } : undefined;
   return <Notice tone="danger" message={describeError(request.error)} action={action} />;
 }

@@ -3,28 +3,39 @@ import { useCallback, useState, type PropsWithChildren } from 'react';
 import { Dialog, type DialogContent } from '../components/Dialog';
 import { createRequiredContext } from './createRequiredContext';
 
-type Confirm = (content: DialogContent) => Promise<boolean>;
+type Choose = <Value>(content: DialogContent<Value>) => Promise<Value | null>;
+type Confirm = (content: Omit<DialogContent<true>, 'choices'> & { confirmLabel: string }) => Promise<boolean>;
 
 interface OpenDialog {
-  content: DialogContent;
-  resolve(isConfirmed: boolean): void;
+  content: DialogContent<unknown>;
+  resolve(value: unknown): void;
 }
 
-const [DialogContext, useConfirm] = createRequiredContext<Confirm>('DialogContext');
-export { useConfirm };
+const [DialogContext, useChoose] = createRequiredContext<Choose>('DialogContext');
+export { useChoose };
 
-/** The app's one dialog. `useConfirm` returns a function that shows it and resolves with the answer. */
+/** `useChoose` for a yes-or-no question. */
+export function useConfirm(): Confirm {
+  const choose = useChoose();
+  return useCallback<Confirm>(
+    async ({ confirmLabel, ...content }) =>
+      (await choose({ ...content, choices: [{ value: true, label: confirmLabel }] })) ?? false,
+    [choose],
+  );
+}
+
+/** The app's one dialog. `useChoose` returns a function that shows it and resolves with the choice, or null. */
 export function DialogProvider({ children }: PropsWithChildren) {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
-  const confirm = useCallback<Confirm>((content) => new Promise((resolve) => setDialog({ content, resolve })), []);
+  const choose = useCallback<Choose>((content) => new Promise((resolve) => setDialog({ content, resolve })), []);
 
-  function handleAnswer(isConfirmed: boolean) {
+  function handleAnswer(value: unknown) {
     setDialog(null);
-    dialog?.resolve(isConfirmed);
+    dialog?.resolve(value);
   }
 
   return (
-    <DialogContext value={confirm}>
+    <DialogContext value={choose}>
       {children}
       {dialog && <Dialog {...dialog.content} onAnswer={handleAnswer} />}
     </DialogContext>

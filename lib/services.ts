@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
+import type { DeviceCalendars } from './calendars/deviceCalendars';
 import type { BarcodeScannerProps, Camera, ScreenBrightness } from './cards/devices';
 import type { FileDownloader } from './fileDownloader';
 import type { Notifications } from './reminders/notifications';
@@ -38,6 +39,9 @@ export interface Services {
   /** Absent on a platform that has no Google client id. */
   pickGoogleAccount?: GoogleAccountPicker;
   downloadFile: FileDownloader;
+  deviceCalendars: DeviceCalendars;
+  /** Resolves with the link under `returnUrl` at which the page ended, or null if the user closed it. */
+  openConsentPage(url: string, returnUrl: string): Promise<string | null>;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
   camera: Camera;

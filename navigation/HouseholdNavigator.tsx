@@ -10,6 +10,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { CompletionFeedbackProvider } from '../contexts/CompletionFeedbackContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { useDeviceCalendarLifecycle } from '../hooks/useDeviceCalendars';
 import type { LinkedValue } from '../hooks/useLinkedValue';
 import { useRowSelector } from '../hooks/useRows';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
@@ -33,6 +34,7 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [colors, isDark]);
 
+  useDeviceCalendarLifecycle();
   useEffect(() => {
     if (!isReady || !recipeUrl) return;
     // Pushed, so that a preview which is already open keeps what was typed into it.

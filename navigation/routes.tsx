@@ -3,6 +3,12 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import CalendarScreen from '../screens/calendar/CalendarScreen';
+import EventDetailScreen from '../screens/calendar/EventDetailScreen';
+import EventEditorScreen from '../screens/calendar/EventEditorScreen';
+import FindTimeScreen from '../screens/calendar/FindTimeScreen';
+import AddCalendarLinkScreen from '../screens/calendarSources/AddCalendarLinkScreen';
+import CalendarOptionsScreen from '../screens/calendarSources/CalendarOptionsScreen';
+import CalendarSourcesScreen from '../screens/calendarSources/CalendarSourcesScreen';
 import CardDetailScreen from '../screens/cards/CardDetailScreen';
 import CardEditorScreen from '../screens/cards/CardEditorScreen';
 import CardsScreen from '../screens/cards/CardsScreen';
@@ -71,8 +77,10 @@ export const rootStack = createStackNavigator({
     Tabs: tabNavigator,
     AisleOrder: AisleOrderScreen,
     Activity: ActivityScreen,
+    CalendarSources: CalendarSourcesScreen,
     CardDetail: CardDetailScreen,
     Cards: CardsScreen,
+    FindTime: FindTimeScreen,
     Inbox: InboxScreen,
     Maintenance: MaintenanceScreen,
     MaintenanceIdeas: MaintenanceIdeasScreen,
@@ -90,7 +98,11 @@ export const rootStack = createStackNavigator({
       screenOptions: SHEET_OPTIONS,
       screens: {
         AisleEditor: AisleEditorScreen,
+        AddCalendarLink: AddCalendarLinkScreen,
+        CalendarOptions: CalendarOptionsScreen,
         CardEditor: CardEditorScreen,
+        EventDetail: EventDetailScreen,
+        EventEditor: EventEditorScreen,
         DeleteAccount: DeleteAccountScreen,
         DeleteHousehold: DeleteHouseholdScreen,
         ExportHousehold: ExportHouseholdScreen,

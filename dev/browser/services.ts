@@ -4,6 +4,8 @@ import type { Services } from '../../lib/services';
 import { createBrowserBrightness } from './brightness';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserCalendars } from './calendars';
+import { createBrowserConsentPage } from './consentBrowser';
 import { downloadFileInBrowser } from './fileDownloader';
 import { createBrowserGoogleAccountPicker } from './googleAccountPicker';
 import { createBrowserNotifications } from './notifications';
@@ -34,6 +36,8 @@ export function createBrowserServices(): Services {
     notifications: createBrowserNotifications(),
     pickGoogleAccount: createBrowserGoogleAccountPicker(apiUrl),
     downloadFile: downloadFileInBrowser,
+    deviceCalendars: browserCalendars,
+    openConsentPage: createBrowserConsentPage(apiUrl),
     shareText: async (text) => showSystemBanner('Share sheet', 'Shared', text),
     openSystemSettings: async () =>
       showSystemBanner('System settings', 'Settings', "A phone would now open Mudroom's settings."),

@@ -1,5 +1,6 @@
 import { ApiUser } from '../server/apiUser';
 import type { DevServer } from '../server/devServer';
+import { seedDemoCalendars, seedDemoSchoolFeed } from './calendars';
 import { seedDemoCards } from './cards';
 import type { DemoFamily } from './family';
 import { seedDemoRecipes } from './recipes';
@@ -10,6 +11,7 @@ export const DEMO_LOGINS = { owner: 'maya@example.com', adult: 'sam@example.com'
 
 export async function seedDemoContent(family: DemoFamily): Promise<void> {
   await seedDemoTasks(family);
+  await seedDemoCalendars(family);
   await seedDemoShopping(family);
   await seedDemoCards(family);
   await seedDemoRecipes(family);
@@ -29,5 +31,7 @@ export async function seedDemoHousehold(server: DevServer): Promise<void> {
   await owner.createHousehold('Birch Lane', 'Maya', timeZone);
   await adult.joinHousehold(owner, 'adult', 'Sam');
   await child.joinHousehold(owner, 'child', 'Leo');
-  await seedDemoContent({ owner, adult, child, timeZone });
+  const family = { owner, adult, child, timeZone };
+  await seedDemoContent(family);
+  await seedDemoSchoolFeed(family);
 }

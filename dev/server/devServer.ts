@@ -10,6 +10,7 @@ import { createSmtpMailer } from '../../server/mail/smtpMailer';
 import { loadSettings, type Environment } from '../../server/settings';
 import { createHttpSmsSender } from '../../server/sms/httpSmsSender';
 import { startServer, type RunningServer } from '../../server/startServer';
+import { addSchoolFeed } from '../demo/schoolFeed';
 import { readDevProof } from '../devProof';
 import { addSampleSite } from '../samples/sampleSite';
 import {
@@ -69,7 +70,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     getNow: () => new Date().toISOString(),
     ...options.dependencies,
     googleCalendar: google?.config,
-    fetchPublicResource: addSampleSite(options.dependencies?.fetchPublicResource ?? createResourceFetcher()),
+    fetchPublicResource: addSchoolFeed(
+      addSampleSite(options.dependencies?.fetchPublicResource ?? createResourceFetcher()),
+    ),
   };
 
   const server = await startServer(dependencies, (app) => {

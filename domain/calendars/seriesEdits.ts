@@ -29,8 +29,17 @@ export function getOccurrenceFields(occurrence: Occurrence): EventFields {
 }
 
 /** False for a series that ends before its first occurrence. */
-export function hasOccurrence(fields: EventFields, timeZone: string): boolean {
+function hasOccurrence(fields: EventFields, timeZone: string): boolean {
   return fields.recurrence_rule === null || !iterateSeries(fields, addMs(fields.start_at, -1), timeZone).next().done;
+}
+
+export function createEventFormSchema(timeZone: string) {
+  return eventFieldsSchema
+    .refine((fields) => fields.end_at > fields.start_at, { path: ['end_at'], params: { code: 'end_not_after_start' } })
+    .refine((fields) => hasOccurrence(fields, timeZone), {
+      path: ['repeat_until'],
+      params: { code: 'repeat_ends_too_soon' },
+    });
 }
 
 function buildUpdate(id: string, changes: object): OpDraft {

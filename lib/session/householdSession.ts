@@ -1,5 +1,6 @@
 import type { OpDraft } from '../../domain/sync/protocol';
 import type { ApiClient } from '../api/apiClient';
+import { DeviceCalendarSync } from '../calendars/deviceCalendarSync';
 import { ReminderScheduler } from '../reminders/reminderScheduler';
 import { sendNewReminders } from '../reminders/sendNewReminders';
 import { reportError } from '../reportError';
@@ -22,13 +23,14 @@ interface HouseholdSessionOptions {
 export class HouseholdSession {
   readonly householdId: string;
   readonly memberId: string;
+  readonly calendarSync: DeviceCalendarSync;
   private readonly services: Services;
   private readonly reminders: ReminderScheduler;
   private readonly loop: SyncLoop;
   private isClosed = false;
 
   private constructor(
-    { services, householdId, memberId }: HouseholdSessionOptions,
+    { services, api, householdId, memberId }: HouseholdSessionOptions,
     readonly client: SyncClient,
     /** Storage keys under this prefix are erased on sign-out and on leaving the household. */
     readonly keyPrefix: string,
@@ -36,6 +38,7 @@ export class HouseholdSession {
     this.services = services;
     this.householdId = householdId;
     this.memberId = memberId;
+    this.calendarSync = new DeviceCalendarSync({ services, api, client, householdId, memberId });
     this.reminders = new ReminderScheduler({
       notifications: services.notifications,
       storage: services.storage,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScrollBody } from '../../components/ScrollBody';
+import { UpcomingEvents } from '../calendar/UpcomingEvents';
 import { Screen } from '../frame/Screen';
 import { ShoppingSummary } from '../shopping/ShoppingSummary';
 import { ReminderQuestionCard } from '../notifications/ReminderQuestionCard';
@@ -16,6 +17,7 @@ export default function HomeScreen() {
         <HomeHero />
         <ReminderQuestionCard />
         <MyDay />
+        <UpcomingEvents />
         <FirstSteps />
         <ShoppingSummary />
       </ScrollBody>

@@ -22,6 +22,9 @@ export default function MoreScreen() {
           <ListRow emoji="👥" title={t('members.title')} onPress={() => navigate('Members')} />
           <ListRow emoji="🔧" title={t('maintenance.title')} onPress={() => navigate('Maintenance')} />
           <ListRow emoji="📊" title={t('tasks.activity.title')} onPress={() => navigate('Activity')} />
+          {isAdult(member) && (
+            <ListRow emoji="🗓️" title={t('calendar.sources.title')} onPress={() => navigate('CalendarSources')} />
+          )}
           <ListRow emoji="💳" title={t('cards.title')} onPress={() => navigate('Cards')} />
           <ListRow emoji="🧭" title={t('shopping.aisleOrder.title')} onPress={() => navigate('AisleOrder')} />
           {isAdult(member) && (

@@ -1,0 +1,67 @@
+import { millisecondsInDay, minutesInDay, minutesInHour } from 'date-fns/constants';
+import { sortBy } from 'es-toolkit';
+
+import { getDurationMs } from '../../domain/calendars/occurrences';
+import type { DisplayEntry } from './displayEntries';
+import { getLocalDate, includesDate } from './localDates';
+
+/** A shorter event is drawn this long, so that it can be read and tapped. */
+const MIN_BLOCK_MINUTES = 30;
+
+/** `start` and the exclusive `end` are minutes of a day for a block, and day indexes for a bar. */
+interface Extent {
+  entry: DisplayEntry;
+  start: number;
+  end: number;
+}
+
+export interface PlacedEntry extends Extent {
+  laneIndex: number;
+  /** How many lanes its group of overlapping entries needs. */
+  laneCount: number;
+}
+
+function assignLanes(extents: Extent[]): PlacedEntry[] {
+  let laneEnds: number[] = [];
+  return sortBy(extents, ['start', ({ end }) => -end])
+    .map((extent) => {
+      if (laneEnds.every((end) => end <= extent.start)) laneEnds = [];
+      const freeIndex = laneEnds.findIndex((end) => end <= extent.start);
+      const laneIndex = freeIndex === -1 ? laneEnds.length : freeIndex;
+      laneEnds[laneIndex] = extent.end;
+      return { extent, laneIndex, groupLaneEnds: laneEnds };
+    })
+    .map(({ extent, laneIndex, groupLaneEnds }) => ({ ...extent, laneIndex, laneCount: groupLaneEnds.length }));
+}
+
+export function getMinuteOfDay(instant: string): number {
+  const time = new Date(instant);
+  return time.getHours() * minutesInHour + time.getMinutes();
+}
+
+/** Whether an entry is drawn as a bar across days rather than as a block among the hours. */
+export function isBar(entry: DisplayEntry): boolean {
+  return entry.all_day || getDurationMs(entry) >= millisecondsInDay;
+}
+
+/** Places by wall-clock time, so that blocks match the hour labels on the days when clocks change. */
+export function placeBlocks(entries: DisplayEntry[], date: string): PlacedEntry[] {
+  const extents = entries
+    .filter((entry) => includesDate(entry, date) && !isBar(entry))
+    .map((entry) => {
+      const startMinute = entry.firstDate < date ? 0 : getMinuteOfDay(entry.start_at);
+      const endMinute = getLocalDate(entry.end_at) > date ? minutesInDay : getMinuteOfDay(entry.end_at);
+      const start = Math.min(startMinute, minutesInDay - MIN_BLOCK_MINUTES);
+      return { entry, start, end: Math.max(endMinute, start + MIN_BLOCK_MINUTES) };
+    });
+  return assignLanes(extents);
+}
+
+export function placeBars(entries: DisplayEntry[], dates: string[]): PlacedEntry[] {
+  const extents = entries.filter(isBar).map((entry) => ({
+    entry,
+    start: dates.filter((date) => date < entry.firstDate).length,
+    end: dates.filter((date) => date <= entry.lastDate).length,
+  }));
+  return assignLanes(extents.filter(({ start, end }) => start < end));
+}

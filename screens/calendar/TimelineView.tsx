@@ -1,0 +1,106 @@
+import { minutesInHour } from 'date-fns/constants';
+import { range } from 'es-toolkit';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { MIN_TOUCH_SIZE, spacing, type Colors } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+import { formatHour } from '../../lib/calendars/formatEvents';
+import { getLocalDate } from '../../lib/calendars/localDates';
+import { getMinuteOfDay } from '../../lib/calendars/timelineLayout';
+import { AllDayRow } from './AllDayRow';
+import { DateGrid } from './DateGrid';
+import { DayColumn } from './DayColumn';
+import { MAX_GRID_FONT_SCALE, type CalendarViewProps } from './viewProps';
+
+const HOURS = range(24);
+const MORNING_HOUR = 7.75;
+const GUTTER_WIDTH = 44;
+/** In the day view half an hour is a full touch target. */
+const HOUR_HEIGHTS = { day: 2 * MIN_TOUCH_SIZE, week: MIN_TOUCH_SIZE };
+const MIN_WINDOW_HEIGHT_FOR_STRIP = 700;
+
+/** The hours of one day or of a week. */
+export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view: 'day' | 'week' }) {
+  const { selectedDate, entries, now, onCreate } = viewProps;
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { height: windowHeight } = useWindowDimensions();
+  const dates = view === 'day' ? [selectedDate] : viewProps.dates;
+  const hourHeight = HOUR_HEIGHTS[view];
+
+  function scrollToStartingHour() {
+    const hour = dates.includes(getLocalDate(now)) ? getMinuteOfDay(now) / minutesInHour - 1.5 : MORNING_HOUR;
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, hour) * hourHeight, animated: false });
+  }
+
+  return (
+    <View style={styles.timeline}>
+      <View style={styles.header}>
+        {view === 'day' && windowHeight >= MIN_WINDOW_HEIGHT_FOR_STRIP && <DateGrid {...viewProps} showsMarks />}
+        <View style={styles.besideGutter}>
+          {view === 'week' && <DateGrid {...viewProps} selectedDate={undefined} />}
+          <AllDayRow dates={dates} entries={entries} now={now} />
+        </View>
+      </View>
+      <ScrollView
+        ref={scrollViewRef}
+        role="region"
+        aria-label={t('calendar.hours')}
+        tabIndex={0}
+        onContentSizeChange={scrollToStartingHour}
+      >
+        <View aria-hidden>
+          {HOURS.map((hour) => (
+            <View key={hour} style={[styles.hour, { height: hourHeight }]}>
+              {hour > 0 && (
+                <AppText
+                  color="secondaryText"
+                  align="right"
+                  maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                  style={styles.hourLabel}
+                >
+                  {formatHour(hour)}
+                </AppText>
+              )}
+            </View>
+          ))}
+        </View>
+        <View style={styles.columns}>
+          {dates.map((date) => (
+            <DayColumn
+              key={date}
+              date={date}
+              entries={entries}
+              now={now}
+              onCreate={onCreate}
+              hourHeight={hourHeight}
+              isCompact={view === 'week'}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    timeline: { flex: 1, backgroundColor: colors.card },
+    header: { paddingTop: spacing.sm, borderBottomWidth: 1, borderColor: colors.border },
+    besideGutter: { marginLeft: GUTTER_WIDTH, marginRight: 2 },
+    hour: { marginLeft: GUTTER_WIDTH, borderBottomWidth: 1, borderColor: colors.border },
+    hourLabel: {
+      position: 'absolute',
+      top: -8,
+      left: -GUTTER_WIDTH,
+      width: GUTTER_WIDTH - 5,
+      fontSize: 11,
+      lineHeight: 14,
+    },
+    columns: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 2, flexDirection: 'row' },
+  });
+}
