@@ -16,6 +16,9 @@ interface Column {
   isTimestamp: boolean;
 }
 
+/** These steer `GET /sync`, and are never sent to phones. */
+const SERVER_COLUMN_NAMES = ['sync_version', 'sync_audience', 'sync_expires_at'];
+
 function buildSelectExpression({ name, isTimestamp }: Column): string {
   return isTimestamp ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${name}` : name;
 }
@@ -31,7 +34,7 @@ export async function loadTableColumns(database: Database): Promise<TableColumns
   );
   const entries = TABLE_NAMES.map((table): [TableName, ColumnLists] => {
     const columns = rows.filter((column) => column.table === table);
-    const syncedColumns = columns.filter(({ name }) => !name.startsWith('sync_'));
+    const syncedColumns = columns.filter(({ name }) => !SERVER_COLUMN_NAMES.includes(name));
     return [
       table,
       { names: columns.map(({ name }) => name), selectList: syncedColumns.map(buildSelectExpression).join(', ') },
