@@ -3,6 +3,8 @@ import { userInfo } from 'node:os';
 import pg, { type Pool, type PoolClient, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
+import { isDatabaseUnavailable } from './errors';
+
 /** A pool, or one connection inside a transaction. */
 export type Database = Pick<Pool, 'query'>;
 
@@ -36,9 +38,9 @@ export async function runInTransaction<Result>(
     await client.query('commit');
     return result;
   } catch (error) {
-    await client.query('rollback').catch(() => {
-      isBroken = true;
-    });
+    // Closing a broken connection rolls back too, without waiting for a second timeout.
+    isBroken = isDatabaseUnavailable(error);
+    if (!isBroken) await client.query('rollback').catch(() => (isBroken = true));
     throw error;
   } finally {
     client.release(isBroken);

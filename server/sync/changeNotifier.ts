@@ -8,6 +8,8 @@ import { buildConnectionConfig } from '../database/pool';
 const CHANNEL = 'household_changes';
 const RECONNECT_DELAY_MS = 500;
 const BROADCAST_DELAY_MS = 5;
+const HEARTBEAT_INTERVAL_MS = 3000;
+const QUERY_TIMEOUT_MS = 5000;
 
 /** Tells held `/sync` requests, on this server and the others, that a household has a new version. */
 export class ChangeNotifier {
@@ -25,14 +27,20 @@ export class ChangeNotifier {
 
   /** Connects and listens. A connection that fails or drops is retried until `stop`. */
   async connect(): Promise<void> {
-    const client = new pg.Client(buildConnectionConfig(this.databaseUrl));
+    const client = new pg.Client({ ...buildConnectionConfig(this.databaseUrl), query_timeout: QUERY_TIMEOUT_MS });
     this.client = client;
+    // A connection that only receives would never notice that a firewall or a failover has silently dropped it.
+    const heartbeatTimer = setInterval(
+      () => void client.query(`listen ${CHANNEL}`).catch(() => client.end()),
+      HEARTBEAT_INTERVAL_MS,
+    );
     client.on('error', (error) => this.logger.warn({ err: error }, 'Change listener lost its connection'));
     client.on('notification', ({ payload = '' }) => {
       const [householdId = '', version] = payload.split(':');
       this.emitter.emit(householdId, Number(version));
     });
     client.once('end', () => {
+      clearInterval(heartbeatTimer);
       if (!this.isStopped) this.reconnectTimer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
     });
     try {
