@@ -15,13 +15,6 @@ export interface OpBatch {
   entries: BatchEntry[];
 }
 
-export interface BatchOutcome {
-  /** One result for each entry, in order. */
-  results: OpResult[];
-  /** The results of ops seen for the first time, which the caller must add to the ledger. */
-  newResults: OpResult[];
-}
-
 const requestSchema = z.object({
   household_id: idSchema.nullish(),
   ops: z.array(z.unknown()).max(MAX_OPS_PER_REQUEST, `must hold at most ${MAX_OPS_PER_REQUEST} ops`),
@@ -60,30 +53,23 @@ export function assertSameHousehold(namedId: string | undefined, actualId: strin
   }
 }
 
-/** Applies ops in order, each at most once: an op found in `ledger` repeats its recorded result. */
-export function applyOpBatch(
+/** Applies an op at most once. One found in `ledger` repeats its result; any other is added, and `isNew` is true. */
+export function applyBatchEntry(
   store: RowStore,
-  entries: BatchEntry[],
-  ledger: OpResult[],
+  entry: BatchEntry,
+  ledger: Map<OpResult['id'], OpResult>,
   environment: OpEnvironment,
-): BatchOutcome {
-  const resultsById = new Map(ledger.map((result) => [result.id, result]));
-  const newResults: OpResult[] = [];
+): { result: OpResult; isNew: boolean } {
+  if (!isPendingOp(entry)) return { result: entry, isNew: false };
+  const recordedResult = ledger.get(entry.id);
+  if (recordedResult) return { result: recordedResult, isNew: false };
 
-  function applyNewOp(op: PendingOp): OpResult {
-    let result: OpResult = { id: op.id, status: 200 };
-    try {
-      applyOp(store, op, environment);
-    } catch (error) {
-      result = toRefusal(op.id, error);
-    }
-    resultsById.set(op.id, result);
-    newResults.push(result);
-    return result;
+  let result: OpResult = { id: entry.id, status: 200 };
+  try {
+    applyOp(store, entry, environment);
+  } catch (error) {
+    result = toRefusal(entry.id, error);
   }
-
-  const results = entries.map((entry) =>
-    isPendingOp(entry) ? (resultsById.get(entry.id) ?? applyNewOp(entry)) : entry,
-  );
-  return { results, newResults };
+  ledger.set(entry.id, result);
+  return { result, isNew: true };
 }

@@ -1,13 +1,18 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { listPrefetchQueries } from '../../domain/sync/applyOp';
-import { applyOpBatch, isPendingOp, type BatchEntry } from '../../domain/sync/opBatch';
+import { applyBatchEntry, isPendingOp, type BatchEntry } from '../../domain/sync/opBatch';
 import type { OpResult } from '../../domain/sync/protocol';
+import type { RowStore } from '../../domain/sync/rowStore';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Database } from '../database/pool';
 import { computeChange } from './computeChange';
 import { HouseholdSnapshot } from './householdSnapshot';
 import { lockHousehold } from './householdTransaction';
-import { readRows } from './readRows';
+import { readRows, type ReadResult } from './readRows';
 import { writeRows, type LedgerEntry } from './writeRows';
+
+const TIME_SLICE_MS = 10;
 
 export interface OpsSubmission {
   tokenHash: string;
@@ -22,6 +27,39 @@ interface Commit {
   version: number;
 }
 
+/** Yields between ops once it has used a time slice, so that a costly batch delays only its own household. */
+async function applySubmissions(
+  store: RowStore,
+  submissions: OpsSubmission[],
+  { membersByTokenHash, ledger }: ReadResult,
+  now: string,
+) {
+  const resultsById = new Map(ledger.map((result) => [result.id, result]));
+  const ledgerEntries: LedgerEntry[] = [];
+  let sliceEndMs = performance.now() + TIME_SLICE_MS;
+
+  async function applyEntries(entries: BatchEntry[], memberId: string): Promise<OpResult[]> {
+    const results: OpResult[] = [];
+    for (const entry of entries) {
+      if (performance.now() > sliceEndMs) {
+        await yieldToEventLoop();
+        sliceEndMs = performance.now() + TIME_SLICE_MS;
+      }
+      const { result, isNew } = applyBatchEntry(store, entry, resultsById, { memberId, now });
+      results.push(result);
+      if (isNew) ledgerEntries.push({ ...result, member_id: memberId });
+    }
+    return results;
+  }
+
+  const outcomes: SubmissionOutcome[] = [];
+  for (const { tokenHash, entries } of submissions) {
+    const member = membersByTokenHash[tokenHash];
+    outcomes.push(member ? await applyEntries(entries, member.id) : null);
+  }
+  return { outcomes, ledgerEntries };
+}
+
 /** One read and one conditional write. Returns null if another writer got in between. */
 async function attemptCommit(
   context: ServerContext,
@@ -31,11 +69,7 @@ async function attemptCommit(
 ): Promise<Commit | null> {
   const ops = submissions.flatMap((submission) => submission.entries.filter(isPendingOp));
   const snapshot = new HouseholdSnapshot(householdId);
-  const {
-    version: baseVersion,
-    membersByTokenHash,
-    ledger,
-  } = await readRows(database, context.tableColumns, snapshot, {
+  const read = await readRows(database, context.tableColumns, snapshot, {
     queries: [{ table: 'households', criteria: { id: householdId } }, ...ops.flatMap(listPrefetchQueries)],
     opRequests: {
       tokenHashes: submissions.map((submission) => submission.tokenHash),
@@ -44,21 +78,11 @@ async function attemptCommit(
     },
   });
 
-  const { result, writes, jobs } = await computeChange(context, database, snapshot, (store, now) => {
-    const knownResults = [...ledger];
-    const ledgerEntries: LedgerEntry[] = [];
-    const outcomes = submissions.map(({ tokenHash, entries }) => {
-      const member = membersByTokenHash[tokenHash];
-      if (!member) return null;
-      const { results, newResults } = applyOpBatch(store, entries, knownResults, { memberId: member.id, now });
-      knownResults.push(...newResults);
-      ledgerEntries.push(...newResults.map((newResult) => ({ ...newResult, member_id: member.id })));
-      return results;
-    });
-    return { outcomes, ledgerEntries };
-  });
+  const { result, writes, jobs } = await computeChange(context, database, snapshot, (store, now) =>
+    applySubmissions(store, submissions, read, now),
+  );
 
-  const changeSet = { householdId, baseVersion: baseVersion ?? 0, writes, jobs, ledgerEntries: result.ledgerEntries };
+  const changeSet = { householdId, baseVersion: read.version ?? 0, writes, jobs, ledgerEntries: result.ledgerEntries };
   const version = await writeRows(database, context.tableColumns, changeSet);
   return version === null ? null : { outcomes: result.outcomes, version };
 }

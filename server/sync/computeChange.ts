@@ -20,13 +20,13 @@ export async function computeChange<Result>(
   context: ChangeContext,
   database: Database,
   snapshot: HouseholdSnapshot,
-  change: HouseholdChange<Result>,
+  change: HouseholdChange<Result | Promise<Result>>,
 ): Promise<ComputedChange<Result>> {
   const now = context.getNow();
 
-  function runChange(): ComputedChange<Result> {
+  async function runChange(): Promise<ComputedChange<Result>> {
     const store = new OverlayStore(snapshot);
-    const result = change(store, now);
+    const result = await change(store, now);
     const writes = store.listWrites();
     const jobs = context.jobPlanners.flatMap((planJobs) =>
       writes.flatMap((write) => planJobs(write, { before: snapshot, after: store, now })),
@@ -38,7 +38,7 @@ export async function computeChange<Result>(
     let computed: ComputedChange<Result> | undefined;
     let failure: unknown;
     try {
-      computed = runChange();
+      computed = await runChange();
     } catch (error) {
       failure = error;
     }

@@ -6,7 +6,7 @@ import { DomainError } from '../../domain/errors';
 import { listAudiences } from '../../domain/households/roles';
 import { advancePosition, decodeCursor, encodeCursor, getReloadPosition } from '../../domain/sync/cursor';
 import { MemoryStore } from '../../domain/sync/memoryStore';
-import { applyOpBatch, assertSameHousehold, decodeOpBatch } from '../../domain/sync/opBatch';
+import { applyBatchEntry, assertSameHousehold, decodeOpBatch } from '../../domain/sync/opBatch';
 import { applyWrites, OverlayStore } from '../../domain/sync/overlayStore';
 import { getRowAudience, isRowExpired } from '../../domain/sync/tables';
 import { wakeSnoozedTasks } from '../../domain/tasks/snooze';
@@ -50,17 +50,15 @@ class MemoryChangeLog {
 function handleOps({ log, householdId, memberId }, body, now) {
   const batch = decodeOpBatch(body);
   assertSameHousehold(batch.householdId, householdId);
-  const { results, newResults } = log.applyChange((store) =>
-    applyOpBatch(
-      store,
-      batch.entries,
-      log.ledger.map((entry) => entry.result),
-      { memberId, now },
-    ),
+  const ledger = new Map(log.ledger.map(({ result }) => [result.id, result]));
+  const outcomes = log.applyChange((store) =>
+    batch.entries.map((entry) => applyBatchEntry(store, entry, ledger, { memberId, now })),
   );
-  for (const result of newResults) log.ledger.push({ result, memberId, version: ++log.head.version });
+  for (const { result, isNew } of outcomes) {
+    if (isNew) log.ledger.push({ result, memberId, version: ++log.head.version });
+  }
   log.emitter.emit('change');
-  return { results };
+  return { results: outcomes.map(({ result }) => result) };
 }
 
 function readPage(log, member, since, now) {
