@@ -7,6 +7,10 @@ import { prepareStatement, type PreparedStatement } from '../database/preparedSt
 import type { TableColumns } from './tableColumns';
 
 const PAGE_ROW_COUNT = 1000;
+/** A page ends with the row that takes it past this many characters of JSON. */
+const PAGE_JSON_LENGTH = 1_000_000;
+/** This many changes are sent without measuring them, which keeps a live update cheap. */
+const UNMEASURED_ROW_COUNT = 10;
 const MAX_APPLIED_COUNT = 5000;
 
 export interface SyncPage {
@@ -26,7 +30,7 @@ const IS_IN_PAGE = 'household_id = $1 and sync_version <= page.version';
 function buildStatement(columns: TableColumns): PreparedStatement {
   const versionQueries = TABLE_NAMES.map(
     (table) => `(
-      select sync_version from ${table}
+      select sync_version, case when ${IS_VISIBLE} then sync_json_length else 0 end as json_length from ${table}
       where household_id = $1 and sync_version > $2 and (${IS_VISIBLE} or sync_version > $3)
       order by sync_version limit ${PAGE_ROW_COUNT})`,
   );
@@ -46,12 +50,16 @@ function buildStatement(columns: TableColumns): PreparedStatement {
     with page as materialized (
       select version as head_version, coalesce((
         select sync_version from (
-          ${versionQueries.join(' union all ')} union all
-          (select sync_version from tombstones where household_id = $1 and sync_version > $3
-           order by sync_version limit ${PAGE_ROW_COUNT})
-        ) versions
-        where change_logs.version - $2 > ${PAGE_ROW_COUNT}
-        order by sync_version offset ${PAGE_ROW_COUNT - 1} limit 1
+          select sync_version, count(*) over earlier as row_count, sum(json_length) over earlier as json_length from (
+            ${versionQueries.join(' union all ')} union all
+            (select sync_version, 0 from tombstones where household_id = $1 and sync_version > $3
+             order by sync_version limit ${PAGE_ROW_COUNT})
+          ) versions
+          where change_logs.version - $2 > ${UNMEASURED_ROW_COUNT}
+          window earlier as (order by sync_version rows unbounded preceding)
+        ) totals
+        where row_count >= ${PAGE_ROW_COUNT} or json_length >= ${PAGE_JSON_LENGTH}
+        order by sync_version limit 1
       ), version) as version
       from change_logs
       where household_id = $1 and epoch = $9 and pruned_version <= $3

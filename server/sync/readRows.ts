@@ -6,7 +6,7 @@ import type { RowQuery } from '../../domain/sync/rowStore';
 import type { TableName, Tables } from '../../domain/sync/tables';
 import { getOnlyRow } from '../database/getOnlyRow';
 import type { Database } from '../database/pool';
-import { prepareStatement, type PreparedStatement } from '../database/preparedStatement';
+import { createStatementCache } from '../database/preparedStatement';
 import type { HouseholdSnapshot } from './householdSnapshot';
 import type { TableColumns } from './tableColumns';
 
@@ -32,7 +32,7 @@ interface QueryGroup {
 }
 
 const FIXED_PARAMETER_COUNT = 4;
-const statementCache = new Map<string, PreparedStatement>();
+const getStatement = createStatementCache();
 
 function groupQueries(queries: RowQuery[]): QueryGroup[] {
   const queriesByKey = groupBy(queries, ({ table, criteria }) => [table, ...Object.keys(criteria)].join());
@@ -49,7 +49,7 @@ function groupQueries(queries: RowQuery[]): QueryGroup[] {
   return sortBy(groups, ['key']);
 }
 
-function buildStatement(columns: TableColumns, groups: QueryGroup[]): PreparedStatement {
+function buildSql(columns: TableColumns, groups: QueryGroup[]): string {
   let parameterCount = FIXED_PARAMETER_COUNT;
   const subqueries = groups.map(({ table, fields }) => {
     const conditions = fields.map((field) => `"${field}" = any($${++parameterCount})`);
@@ -58,7 +58,7 @@ function buildStatement(columns: TableColumns, groups: QueryGroup[]): PreparedSt
     return `(select coalesce(json_agg(found), '[]')
              from (select ${columns[table].selectList} from ${table} where ${conditions.join(' and ')}) found)`;
   });
-  return prepareStatement(`
+  return `
     select
       (select version::float8 from change_logs where household_id = $1) as version,
       (select coalesce(json_object_agg(token_hash, member), '{}')
@@ -71,7 +71,7 @@ function buildStatement(columns: TableColumns, groups: QueryGroup[]): PreparedSt
        from unnest($4::uuid[]) as op_id, lateral (
          select id, status, error from op_ledger where id = op_id and household_id = $1 limit 1
        ) result) as ledger,
-      json_build_array(${subqueries.join(', ')}) as "rowLists"`);
+      json_build_array(${subqueries.join(', ')}) as "rowLists"`;
 }
 
 /** Loads the queried rows into `snapshot`, in one statement and so from one point in time. */
@@ -82,9 +82,10 @@ export async function readRows(
   { queries, opRequests }: ReadRequest,
 ): Promise<ReadResult> {
   const groups = groupQueries(queries);
-  const cacheKey = groups.map((group) => group.key).join(';');
-  const statement = statementCache.get(cacheKey) ?? buildStatement(columns, groups);
-  statementCache.set(cacheKey, statement);
+  const statement = getStatement(
+    groups.map((group) => group.key),
+    () => buildSql(columns, groups),
+  );
 
   const values = [
     snapshot.householdId,

@@ -17,7 +17,7 @@ interface Column {
 }
 
 /** These steer `GET /sync`, and are never sent to phones. */
-const SERVER_COLUMN_NAMES = ['sync_version', 'sync_audience', 'sync_expires_at'];
+const SERVER_COLUMN_NAMES = ['sync_version', 'sync_audience', 'sync_expires_at', 'sync_json_length'];
 
 function buildSelectExpression({ name, isTimestamp }: Column): string {
   return isTimestamp ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${name}` : name;

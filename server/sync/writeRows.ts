@@ -2,7 +2,7 @@ import type { RowWrite } from '../../domain/sync/overlayStore';
 import type { OpResult } from '../../domain/sync/protocol';
 import { assignRowVersion, getRowAudience, getRowExpiry, TABLE_NAMES, type TableName } from '../../domain/sync/tables';
 import type { Database } from '../database/pool';
-import { prepareStatement, type PreparedStatement } from '../database/preparedStatement';
+import { createStatementCache } from '../database/preparedStatement';
 import type { JobRequest } from '../jobs/jobRequest';
 import type { TableColumns } from './tableColumns';
 
@@ -27,7 +27,7 @@ interface WriteStep {
 }
 
 const FIXED_PARAMETER_COUNT = 3;
-const statementCache = new Map<string, PreparedStatement>();
+const getStatement = createStatementCache();
 
 function createUpsertStep(table: TableName, columnNames: string[], records: unknown[]): WriteStep {
   return {
@@ -99,6 +99,7 @@ function listSteps(columns: TableColumns, { baseVersion, writes, jobs, ledgerEnt
           sync_version: version,
           sync_audience: getRowAudience(table, row),
           sync_expires_at: expiry,
+          sync_json_length: JSON.stringify(row).length,
         });
       } else {
         removedIds.push(id);
@@ -110,18 +111,18 @@ function listSteps(columns: TableColumns, { baseVersion, writes, jobs, ledgerEnt
   return steps.filter((step) => step.records.length > 0);
 }
 
-function buildStatement(steps: WriteStep[]): PreparedStatement {
+function buildSql(steps: WriteStep[]): string {
   const ctes = steps.map(
     (step, index) => `${step.name} as (${step.buildSql(`$${FIXED_PARAMETER_COUNT + index + 1}`)})`,
   );
   // PostgreSQL evaluates a CTE that only selects when the main query reads it.
   const jobCount = steps.some((step) => step.name === 'add_jobs') ? '(select count(*) from add_jobs)' : '0';
   // Every step selects from `claim`, so nothing is written unless the version still matches.
-  return prepareStatement(`
+  return `
     with claim as (
       update change_logs set version = $3 where household_id = $1 and version = $2 returning true as is_claimed
     ), ${ctes.join(', ')}
-    select ${jobCount} as job_count from claim`);
+    select ${jobCount} as job_count from claim`;
 }
 
 /**
@@ -137,9 +138,10 @@ export async function writeRows(
   const steps = listSteps(columns, changeSet);
   if (steps.length === 0) return baseVersion;
 
-  const cacheKey = steps.map((step) => step.name).join();
-  const statement = statementCache.get(cacheKey) ?? buildStatement(steps);
-  statementCache.set(cacheKey, statement);
+  const statement = getStatement(
+    steps.map((step) => step.name),
+    () => buildSql(steps),
+  );
 
   const newVersion = baseVersion + Math.max(writes.length, 1);
   const values = [householdId, baseVersion, newVersion, ...steps.map((step) => JSON.stringify(step.records))];
