@@ -11,7 +11,6 @@ import { findNameHistory } from '../domain/shopping/nameHistory';
 import { getNameKey } from '../domain/shopping/names';
 import { mergeQuantities } from '../domain/shopping/quantity';
 import type { ItemFields } from '../domain/shopping/schemas';
-import { isOpenItem } from '../domain/shopping/suggestions';
 import type { ShoppingItem } from '../domain/shopping/types';
 import { isLive } from '../domain/sync/row';
 import { playTapHaptic } from '../lib/device/haptics';
@@ -43,8 +42,8 @@ export function useShoppingActions() {
     function describeAdd({ name, quantity }: ItemLine): string {
       const openItem = rows
         .getValue()
-        .find(table, { match_key: getNameKey(name) })
-        .find(isOpenItem);
+        .find(table, { match_key: getNameKey(name), done: false })
+        .find(isLive);
       if (!openItem) return t('shopping.toast.added', { name, aisle: formatAisle(predictAisle(name)) });
       const total = mergeQuantities([openItem.quantity, quantity]);
       return total

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { listAisles } from '../domain/shopping/aisleOrder';
-import { listSuggestions, rankAbsentNames } from '../domain/shopping/suggestions';
+import { listSuggestions, rankNames } from '../domain/shopping/suggestions';
 import type { ShoppingItem } from '../domain/shopping/types';
 import { isLive } from '../domain/sync/row';
 import { useRow, useRows } from './useRows';
@@ -21,6 +21,6 @@ export function useAisles(): string[] {
 export function useSuggestions(typedName: string): string[] {
   const names = useRows('shopping_names');
   const items = useRows('shopping_items');
-  const rankedNames = useMemo(() => rankAbsentNames(names, items), [names, items]);
-  return useMemo(() => listSuggestions(rankedNames, typedName), [rankedNames, typedName]);
+  const rankedNames = useMemo(() => rankNames(names), [names]);
+  return useMemo(() => listSuggestions(rankedNames, items, typedName), [rankedNames, items, typedName]);
 }

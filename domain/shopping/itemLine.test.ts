@@ -35,6 +35,7 @@ describe('parseItemLine', () => {
     ['1 cup (240 ml) milk', 'milk', '1 cup'],
     ['500 g de farine', 'farine', '500 g'],
     ['3 gousses d’ail', 'ail', '3 gousses'],
+    ['2 Zehe(n) Knoblauch', 'Knoblauch', '2 Zehe(n)'],
     ['2 Dosen Mais', 'Mais', '2 Dosen'],
   ])('"%s" is %s, %s', ([text, name, quantity]) => {
     expect(parseItemLine(text)).toEqual({ name, quantity });
@@ -86,6 +87,8 @@ describe('parseIngredientLine', () => {
     ['One 15-ounce can black beans, rinsed', 'black beans', '1 (15 ounce) can'],
     ['4 boneless, skinless chicken thighs (about 1 lb)', 'boneless skinless chicken thighs', '4'],
     ['about 200-250 ml stock', 'stock', '200-250 ml'],
+    ['100g-150g sugar', 'sugar', '100-150 g'],
+    ['2cm piece of ginger', 'ginger', '1 (2 cm) piece'],
     ['Juice of 1 lemon', 'lemon', '1'],
     ['Pinch of salt', 'salt', 'pinch'],
     ['Freshly ground black pepper, to taste', 'black pepper', null],

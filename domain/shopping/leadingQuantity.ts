@@ -15,7 +15,7 @@ interface UnitMatch {
   rest: string;
 }
 
-const PACKAGE_UNIT_IDS = ['bag', 'bottle', 'box', 'can', 'carton', 'jar', 'pack', 'package', 'packet', 'tub'];
+const PACKAGE_UNIT_IDS = ['bag', 'bottle', 'box', 'can', 'carton', 'jar', 'pack', 'package', 'packet', 'piece', 'tub'];
 const LEADING_RANGE = new RegExp(`^${RANGE_SOURCE}`, 'i');
 const NUMBER_WORDS = [
   'one two three four five six seven eight nine ten eleven twelve',
@@ -37,13 +37,15 @@ const UNIT_ADJECTIVE =
 /** Names that start with the spelling of a unit. */
 const UNIT_LIKE_NAME =
   /^ (?:rib[ -](?:eye|roast)|t[ -](?:bone|shirt)|c batter|(?:can|bottle|tin) (?:opener|brush|foil)|pound cake$|pot (?:roast|noodle|pie)|cube steak|cup noodle|glass (?:cleaner|noodle)|leaf (?:lettuce|tea)|gram flour$|head (?:and|&) )/i;
+/** The first unit in "100g-150g". */
+const REPEATED_RANGE_UNIT = /^([\d.,]{1,9}) ?([a-z]{1,4})(?=(?: ?[-–] ?| to )[\d.,]{1,9} ?\2\b)/i;
 const MAX_UNIT_WORD_COUNT = 3;
 
 /** Reads the longest unit that `text` starts with. */
 export function readUnit(text: string): UnitMatch | undefined {
   if (UNIT_LIKE_NAME.test(text)) return undefined;
-  const phrase = /^[ -]?\p{L}(?:[\p{L}. -]|\(s\)){0,30}/u.exec(text)?.[0] ?? '';
-  const words = [...phrase.matchAll(/\p{L}[\p{L}-]*(?:\.|\(s\))?/gu)].slice(0, MAX_UNIT_WORD_COUNT);
+  const phrase = /^[ -]?\p{L}(?:[\p{L}. -]|\([sne]{1,2}\)){0,30}/u.exec(text)?.[0] ?? '';
+  const words = [...phrase.matchAll(/\p{L}[\p{L}-]*(?:\.|\([sne]{1,2}\))?/gu)].slice(0, MAX_UNIT_WORD_COUNT);
   for (const word of words.reverse()) {
     const endIndex = word.index + word[0].length;
     const label = text.slice(0, endIndex).replace(/^[ -]/, '');
@@ -89,7 +91,7 @@ function readPackage(text: string): UnitMatch | undefined {
   return { ...container, label: `${size.label} ${container.label}`, rest: (leadingSize ? container : size).rest };
 }
 
-function replaceNumberWord(text: string): string {
+export function replaceNumberWord(text: string): string {
   const spelled = SPELLED_NUMBERS.find(({ pattern }) => pattern.test(text));
   if (spelled) return text.replace(spelled.pattern, spelled.digits);
   const afterArticle = /^an?( .*)$/i.exec(text)?.[1];
@@ -98,7 +100,7 @@ function replaceNumberWord(text: string): string {
 
 /** Reads the quantity that `text` starts with: "2", "2x", "500g", "1 ½ cups", "a dozen", "2 (14 oz) cans". */
 export function readLeadingQuantity(text: string): LeadingQuantity | undefined {
-  const line = replaceNumberWord(text);
+  const line = replaceNumberWord(text).replace(REPEATED_RANGE_UNIT, '$1');
   const number = LEADING_RANGE.exec(line)?.[0];
   if (!number || NUMBERED_NAME.test(line)) return undefined;
   const afterNumber = line.slice(number.length);

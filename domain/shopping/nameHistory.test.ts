@@ -3,7 +3,7 @@ import { test as baseTest, describe, expect } from 'vitest';
 
 import { buildInsert } from '../../test/support/ops';
 import { buildItem, buildItemDelete, buildItemUpdate, buildTick, createMemoryList } from '../../test/support/shopping';
-import { listSuggestions, rankAbsentNames } from './suggestions';
+import { listSuggestions, rankNames } from './suggestions';
 
 const test = baseTest.extend({ list: ({}, provide) => provide(createMemoryList()) });
 
@@ -14,10 +14,7 @@ function buyItem(list, name, count = 1, changes = {}) {
 }
 
 function readSuggestions({ store }, typedName = '') {
-  return listSuggestions(
-    rankAbsentNames(store.find('shopping_names', {}), store.find('shopping_items', {})),
-    typedName,
-  );
+  return listSuggestions(rankNames(store.find('shopping_names', {})), store.find('shopping_items', {}), typedName);
 }
 
 function addFromRecipe(list, name, aisle) {
@@ -65,6 +62,15 @@ describe('suggestions', () => {
     for (const name of ['Crème fraîche', 'Ice cream', 'Screws']) buyItem(list, name);
 
     expect(readSuggestions(list, 'CRE')).toEqual(['Ice cream', 'Crème fraîche']);
+  });
+
+  test.for([
+    ['', []],
+    ['mi', ['milk']],
+  ])('with milk ticked and "%s" typed are %j', ([typedName, expected], { list }) => {
+    list.apply(buildItem('milk', null, { done: true }));
+
+    expect(readSuggestions(list, typedName)).toEqual(expected);
   });
 
   test('leave out an add that was undone', ({ list }) => {

@@ -27,6 +27,8 @@ test.for([
   ['x2', '3x', '5'],
   ['1 (14 oz) can', '2 (14 ounce) cans', '3 (14 oz) cans'],
   ['1 (14 oz) can', '1 (28 oz) can', '1 (14 oz) can + 1 (28 oz) can'],
+  ['a bag', 'a bag', '2 bags'],
+  ['bunch', 'two bunches', '3 bunches'],
   ['2 trays', '1 tray', '3 trays'],
   ['25 cl', '1 l', '1.25 l'],
   ['1 boîte', '2 boites', '3 boîtes'],

@@ -1,5 +1,6 @@
 import { memoize, sortBy, sumBy } from 'es-toolkit';
 
+import { replaceNumberWord } from './leadingQuantity';
 import { getNameKey } from './names';
 import { formatDecimal, formatFraction, hasFraction, parseNumber, RANGE_SOURCE } from './numbers';
 import { findUnit, getConversion, type Unit } from './units';
@@ -89,7 +90,8 @@ export function mergeQuantities(quantities: (string | null)[]): string | null {
   const groups = new Map<string, { text: string; amounts: Amount[] }>();
   const texts = quantities.flatMap((quantity) => (quantity ?? UNSPECIFIED_TERM).split(TERM_SEPARATOR));
   const parseTerm = memoize((text: string) => {
-    const amount = parseAmount(text);
+    // "bunch" and "a bunch" are one bunch each, and must not collapse as the same words would.
+    const amount = parseAmount(text) ?? parseAmount(findUnit(text) ? `1 ${text}` : replaceNumberWord(text));
     return { amount, key: getTermKey(text, amount) };
   });
   for (const text of texts.filter((term) => term !== UNSPECIFIED_TERM)) {

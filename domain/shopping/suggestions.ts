@@ -6,25 +6,28 @@ import type { ShoppingItem, ShoppingName } from './types';
 
 const SUGGESTION_COUNT = 5;
 
-export function isOpenItem(item: ShoppingItem): boolean {
-  return isLive(item) && !item.done;
+/** Most often added first, and then most recently. */
+export function rankNames(names: ShoppingName[]): ShoppingName[] {
+  const addedNames = names.filter(({ add_count }) => add_count > 0);
+  return orderBy(addedNames, ['add_count', 'updated_at', 'name_key'], ['desc', 'desc', 'asc']);
 }
 
-/** The names that are not open on the list, most often added first, and then most recently. */
-export function rankAbsentNames(names: ShoppingName[], items: ShoppingItem[]): string[] {
-  const openKeys = new Set(items.filter(isOpenItem).map((item) => item.match_key));
-  const absentNames = names.filter(({ name_key, add_count }) => add_count > 0 && !openKeys.has(name_key));
-  return orderBy(absentNames, ['add_count', 'updated_at', 'name_key'], ['desc', 'desc', 'asc']).map(({ name }) => name);
+function toSearchText(text: string): string {
+  return ` ${foldText(text).replace(/['’-]/g, ' ')}`;
 }
 
-/** The first five of `rankedNames` that have a word starting with `typedName`. */
-export function listSuggestions(rankedNames: string[], typedName: string): string[] {
-  const toSearchText = (text: string) => ` ${foldText(text).replace(/['’-]/g, ' ')}`;
+/**
+ * The first five of `rankedNames` that are not on the list and have a word starting with `typedName`.
+ * A ticked item was just bought, so it is offered only to someone who starts typing it.
+ */
+export function listSuggestions(rankedNames: ShoppingName[], items: ShoppingItem[], typedName: string): string[] {
+  const listedItems = items.filter((item) => isLive(item) && !(item.done && typedName));
+  const listedKeys = new Set(listedItems.map((item) => item.match_key));
   const query = toSearchText(typedName);
   const suggestions: string[] = [];
-  for (const name of rankedNames) {
+  for (const { name, name_key } of rankedNames) {
     if (suggestions.length === SUGGESTION_COUNT) break;
-    if (toSearchText(name).includes(query)) suggestions.push(name);
+    if (!listedKeys.has(name_key) && toSearchText(name).includes(query)) suggestions.push(name);
   }
   return suggestions;
 }

@@ -90,7 +90,7 @@ const UNIT_FAMILIES: Record<string, number>[] = [
 ];
 
 function getSpellingKey(spelling: string): string {
-  return foldText(spelling).replace(/\(s\)|[.\s]/g, '');
+  return foldText(spelling).replace(/\([sne]{1,2}\)|[.\s]/g, '');
 }
 
 const getUnitsBySpelling = once(() => {

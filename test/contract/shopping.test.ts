@@ -80,6 +80,19 @@ describe('through the API', () => {
     expect(describeList(await owner.readRows())).toEqual(['eggs 30']);
   });
 
+  test('after many purchases of a name, an add changes three rows and a tick one', async ({ family: { owner } }) => {
+    async function countChangedRows(op) {
+      const { cursor } = await owner.pull();
+      await owner.applyOps([op]);
+      const { rows } = await owner.pull({ since: cursor });
+      return rows.shopping_items.length + (rows.shopping_names?.length ?? 0);
+    }
+    await owner.applyOps(range(50).map(() => buildItem('milk', null, { done: true })));
+    const add = buildItem('milk');
+
+    expect([await countChangedRows(add), await countChangedRows(buildTick(add))]).toEqual([3, 1]);
+  });
+
   test('a first sync leaves out old ticked items and names that are no longer used', async ({ server, family }) => {
     const { owner } = family;
     const createdAt = getTimeFromNow(-200 * MINUTES_IN_DAY);
