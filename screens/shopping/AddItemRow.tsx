@@ -16,7 +16,6 @@ import { SuggestionRow } from './SuggestionRow';
 
 const MAX_LINE_COUNT = 200;
 const QUOTED_START_LENGTH = 20;
-const MAX_ONE_LINE_LENGTH = 28;
 
 function findProblem(lines: ItemLine[], t: TFunction): string | undefined {
   if (lines.length === 0) return t('shopping.add.blank');
@@ -78,7 +77,6 @@ export function AddItemRow() {
           error={error}
           // A single-line field would turn the line breaks of a pasted list into spaces.
           multiline
-          numberOfLines={text.length > MAX_ONE_LINE_LENGTH || countLines(text) > 1 ? 3 : 1}
           submitBehavior="submit"
           returnKeyType="next"
           style={layout.fill}
@@ -96,7 +94,7 @@ export function AddItemRow() {
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-    input: { minHeight: 48, backgroundColor: colors.card, lineHeight: 22 },
+    input: { minHeight: 48, maxHeight: 140, backgroundColor: colors.card, lineHeight: 22 },
     button: { paddingTop: 2 },
   });
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
 import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Emoji } from '../../components/Emoji';
@@ -83,11 +82,13 @@ export function ItemList() {
     [layoutHold],
   );
 
+  // Rows often change sections here. A recycling list would leave its views, and so the focus order, out of sequence.
   return (
-    <FlashList
+    <FlatList
       data={entries}
-      keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
+      initialNumToRender={12}
+      windowSize={5}
+      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
       renderItem={renderEntry}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,12 @@ export function ShoppingItemRow({ itemId, layoutHold }: ShoppingItemRowProps) {
   const recipe = useRow('recipes', item?.recipe_id ?? undefined);
   // If another phone ticks the item in mid-press, the release must not untick it.
   const wasDoneAtPressIn = useRef<boolean>(undefined);
-  if (!item) return null;
+  const isMissing = item === undefined;
+  // A row that vanishes in mid-press never reports its release.
+  useEffect(() => {
+    if (isMissing) layoutHold.endHold();
+  }, [isMissing, layoutHold]);
+  if (isMissing) return null;
 
   const { name, done } = item;
   const quantity = item.quantity && formatQuantity(item.quantity);
