@@ -45,7 +45,7 @@ const MAINTENANCE_JOBS: DemoTask[] = [
     firstDue: [-270, 10],
     recurrence_rule: 'FREQ=MONTHLY;INTERVAL=3',
     category: 'heating',
-    completionNote: '16 × 25 × 1, arrow toward the furnace',
+    completionNote: 'Size 16 × 25 × 1',
   },
   {
     title: 'Test the smoke alarms',

@@ -19,7 +19,7 @@ export function HeroMember({ member, tasks }: { member: Member; tasks: Task[] })
   const items = useDayItems(tasks, member.id);
   const count = items.filter(({ completion }) => !completion).length;
   const isAllDone = count === 0 && items.length > 0;
-  const summary = count > 0 ? t('home.day.toDo', { count }) : t(isAllDone ? 'home.day.allDone' : 'home.day.free');
+  const summary = count > 0 ? t('home.day.toDo', { count }) : t(isAllDone ? 'home.day.allDone' : 'home.day.noTasks');
 
   return (
     <Touchable

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Emoji } from '../../components/Emoji';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SectionBand } from '../../components/SectionBand';
 import { Tag } from '../../components/Tag';
+import { layout } from '../../constants/layout';
 import { foldText } from '../../domain/input/text';
-import { MAINTENANCE_CATEGORIES } from '../../domain/tasks/maintenance';
+import { MAINTENANCE_CATEGORIES, type MaintenanceCategory } from '../../domain/tasks/maintenance';
 import { getTemplateFields, TEMPLATE_IDS, type TemplateId } from '../../domain/tasks/templates';
 import { useTasks } from '../../hooks/useTasks';
 import { describeRecurrence } from '../../lib/format/recurrence';
@@ -22,13 +26,12 @@ export default function MaintenanceIdeasScreen() {
   const jobIdsByTitle = new Map(jobs.map((job) => [foldText(job.title), job.id]));
 
   function renderTemplate(templateId: TemplateId) {
-    const { category, recurrence_rule: rule } = getTemplateFields(templateId);
+    const { recurrence_rule: rule } = getTemplateFields(templateId);
     const title = t(`maintenance.templates.${templateId}`);
     const taskId = jobIdsByTitle.get(foldText(title));
     return (
       <ListRow
         key={templateId}
-        emoji={describeCategory(category, t).emoji}
         title={title}
         subtitle={describeRecurrence(rule) ?? undefined}
         trailing={taskId ? <Tag tone="success" icon="checkmark" label={t('maintenance.ideas.added')} /> : null}
@@ -39,15 +42,27 @@ export default function MaintenanceIdeasScreen() {
     );
   }
 
+  function renderCategory(category: MaintenanceCategory) {
+    const { emoji, label } = describeCategory(category, t);
+    const templateIds = TEMPLATE_IDS.filter((id) => getTemplateFields(id).category === category);
+    return (
+      <View key={category} style={layout.column}>
+        <SectionBand
+          tone="accent"
+          title={label}
+          count={templateIds.length}
+          leading={<Emoji symbol={emoji} size={16} />}
+        />
+        <ListGroup>{templateIds.map(renderTemplate)}</ListGroup>
+      </View>
+    );
+  }
+
   return (
     <Screen emoji="💡" title={t('maintenance.ideas.title')}>
       <ScrollBody>
         <AppText color="secondaryText">{t('maintenance.ideas.introduction')}</AppText>
-        {MAINTENANCE_CATEGORIES.map((category) => (
-          <ListGroup key={category} title={describeCategory(category, t).label}>
-            {TEMPLATE_IDS.filter((id) => getTemplateFields(id).category === category).map(renderTemplate)}
-          </ListGroup>
-        ))}
+        {MAINTENANCE_CATEGORIES.map(renderCategory)}
       </ScrollBody>
     </Screen>
   );

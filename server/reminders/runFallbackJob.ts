@@ -12,6 +12,7 @@ import { HouseholdSnapshot } from '../sync/householdSnapshot';
 import { readRows } from '../sync/readRows';
 import { createFallbackComposer } from './fallbackMessage';
 import { buildFallbackJob } from './planFallbackJobs';
+import { consumeSmsQuota } from './smsQuota';
 
 const payloadSchema = z.object({ household_id: z.string(), task_id: z.string(), remind_at: z.string() });
 
@@ -80,6 +81,7 @@ export async function runFallbackJob(context: ServerContext, payload: unknown, a
   await handleOnce(context.pool, latest, async () => {
     // Signing out cancels a phone's reminders.
     if (hasReachedAssignee(rows, task) && (await hasSession(context.pool, assignee.user_id, context.getNow()))) return;
+    if (!(await consumeSmsQuota(context.pool, assignee.user_id))) return;
     await sendToSignInAddress(context, assignee.user_id, createFallbackComposer(latest, household));
   });
 }

@@ -145,7 +145,7 @@ test('the chart counts four weeks by person, adults and children apart', async (
     const task = buildTask(user);
     await owner.applyOps([
       task,
-      buildCompletion(task.payload, { completed_by: user.memberId, completed_at: parseNewYorkTime(time) }),
+      { ...buildCompletion(task.payload, { completed_by: user.memberId }), created_at: parseNewYorkTime(time) },
     ]);
   }
   const phone = await openTasks(owner);

@@ -1,7 +1,8 @@
 import type { ParsedComponents, ParsedResult } from 'chrono-node';
-import { tzOffset } from '@date-fns/tz';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { takeRightWhile, uniq } from 'es-toolkit';
 
+import { getOffsetMs } from '../../time/zoneOffset';
 import { listWords, tokenize, type Span } from './tokens';
 import type { PartOfDay, Vocabulary } from './vocabulary';
 
@@ -56,8 +57,9 @@ function getSpan({ index, text: matchedText, start }: ParsedResult, text: string
 /** The first day and the first time of day that `text` names. They need not be adjacent. */
 export function findDatePhrase(text: string, vocabulary: Vocabulary, now: string, timeZone: string): DatePhrase {
   const instant = new Date(now);
+  const offsetMinutes = getOffsetMs(instant.getTime(), timeZone) / millisecondsInMinute;
   const results = vocabulary.dateParser
-    .parse(text, { instant, timezone: tzOffset(timeZone, instant) }, { forwardDate: true })
+    .parse(text, { instant, timezone: offsetMinutes }, { forwardDate: true })
     .filter((result) => isIntendedDate(result, text, vocabulary));
   const dayResult = results.find(hasDay);
   const timeResult = results.find(({ start }) => start.isCertain('hour'));
