@@ -17,6 +17,8 @@ module.exports = {
     displayName: platform,
     roots: ['<rootDir>/test/native'],
     setupFiles: ['<rootDir>/test/native/support/setup.js'],
+    // React Native's Jest resolver ignores package exports, which Metro follows.
+    moduleNameMapper: { '^chrono-node/(\\w+)$': 'chrono-node/dist/cjs/locales/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
