@@ -1,6 +1,7 @@
 import type { AgentOptions } from 'node:http';
 import type { Readable } from 'node:stream';
 
+import type { AxiosStatic } from 'axios';
 import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
@@ -8,6 +9,7 @@ import {
 } from 'request-filtering-agent';
 
 import { DomainError } from '../../domain/errors';
+import { loadPackage } from '../loadPackage';
 
 export const MAX_RESOURCE_BYTES = 5 * 1024 * 1024;
 const FETCH_TIMEOUT_MS = 10_000;
@@ -73,8 +75,7 @@ export function createResourceFetcher(agentOptions?: AgentOptions & RequestFilte
     if (!URL.canParse(url) || !['http:', 'https:'].includes(new URL(url).protocol)) {
       throw new DomainError(422, 'fetch_invalid_url', 'url must be an http:// or https:// URL');
     }
-    // Loaded on first use, to keep an idle server small.
-    const { default: axios } = await import('axios');
+    const axios = loadPackage<AxiosStatic>('axios');
     const deadlineMs = Math.min(timeoutMs, FETCH_TIMEOUT_MS);
     const signal = AbortSignal.timeout(deadlineMs);
     let finalUrl = new URL(url).href;

@@ -1,6 +1,7 @@
 import { Mutex, once } from 'es-toolkit';
 
 import { DomainError } from '../../domain/errors';
+import { loadPackage } from '../loadPackage';
 
 const MAX_SIDE_PIXELS = 1024;
 const MAX_INPUT_PIXELS = 25_000_000;
@@ -8,9 +9,8 @@ const JPEG_QUALITY = 78;
 const TIMEOUT_SECONDS = 5;
 const ALLOWED_FORMATS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'];
 
-// Loaded on first use, to keep an idle server small.
-const loadSharp = once(async () => {
-  const { default: sharp } = await import('sharp');
+const loadSharp = once(() => {
+  const sharp = loadPackage<typeof import('sharp').default>('sharp');
   sharp.cache(false);
   sharp.concurrency(1);
   // Process-wide. No other decoder, SVG's included, ever sees untrusted bytes.
@@ -24,7 +24,7 @@ const decoderMutex = new Mutex();
 
 /** Encodes an image afresh as a small JPEG, so that nothing of the original but its pixels is kept. */
 export async function shrinkImage(input: Buffer): Promise<Buffer> {
-  const sharp = await loadSharp();
+  const sharp = loadSharp();
   await decoderMutex.acquire();
   try {
     return await sharp(input, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { once, Semaphore } from 'es-toolkit';
 
 import { DomainError, type ErrorDetails } from '../../domain/errors';
+import { loadPackage } from '../loadPackage';
 
 const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 20_000;
@@ -19,8 +20,8 @@ interface WorkerTask {
 
 type WorkerReply<Output> = { output: Output } | { refusal: ErrorDetails & { status: number } };
 
-const getPool = once(async () => {
-  const { Piscina } = await import('piscina');
+const getPool = once(() => {
+  const { Piscina } = loadPackage<typeof import('piscina')>('piscina');
   const pool = new Piscina({
     filename: path.join(__dirname, 'workerEntry.js'),
     execArgv: [],
@@ -37,7 +38,7 @@ const getPool = once(async () => {
 const freeThreads = new Semaphore(MAX_THREAD_COUNT);
 
 async function runTask<Output>({ timeoutMs = DEFAULT_TIMEOUT_MS, ...task }: WorkerTask, input: unknown) {
-  const pool = await getPool();
+  const pool = getPool();
   await freeThreads.acquire();
   const signal = AbortSignal.timeout(timeoutMs);
   try {
