@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 
+import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useSession } from '../contexts/SessionContext';
 import { getInviteStatus } from '../domain/households/invites';
 import type { Invite } from '../domain/households/types';
@@ -14,8 +15,13 @@ export function usePendingInvites(): Invite[] {
 
 export function useCreateInvite() {
   const { api } = useSession();
+  const { client } = useHouseholdSession();
   return useMutation({
-    mutationFn: (body: Pick<Invite, 'role' | 'member_id'>) => api.request<Invite>('POST', '/invites', { body }),
+    async mutationFn(body: Pick<Invite, 'role' | 'member_id'>) {
+      // The child may so far exist only in this phone's queue.
+      if (body.member_id) await client.flush();
+      return api.request<Invite>('POST', '/invites', { body });
+    },
   });
 }
 

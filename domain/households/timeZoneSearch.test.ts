@@ -8,6 +8,7 @@ test.each([
   ['San Fran', 'America/Los_Angeles'],
   ['Germany', 'Europe/Berlin'],
   ['America/New_York', 'America/New_York'],
+  ['india', 'Asia/Kolkata'],
   ['Calcutta', 'Asia/Kolkata'],
 ])('%j finds %s first', (query, expectedName) => {
   expect(searchTimeZones(query)[0].name).toBe(expectedName);

@@ -40,6 +40,7 @@ export function MemberActions({ member }: { member: Member }) {
   if (actions.length === 0) return null;
   return (
     <>
+      <RequestStatus request={request} onRetry={() => request.variables && request.mutate(request.variables)} />
       <ListGroup>
         {actions.map((action) => (
           <ListRow
@@ -50,7 +51,6 @@ export function MemberActions({ member }: { member: Member }) {
           />
         ))}
       </ListGroup>
-      <RequestStatus request={request} onRetry={() => request.variables && request.mutate(request.variables)} />
     </>
   );
 }

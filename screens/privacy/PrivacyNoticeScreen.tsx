@@ -24,7 +24,7 @@ export default function PrivacyNoticeScreen() {
   const { t } = useTranslation();
   const openPrivacyPage = useOpenPrivacyPage();
   return (
-    <Screen emoji="📄" title={t('privacy.notice.title')}>
+    <Screen emoji="📄" title={t('privacy.yourData')}>
       <ScrollBody>
         {PRIVACY_NOTICE_SECTIONS.map((section) => (
           <Card key={section}>

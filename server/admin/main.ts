@@ -34,11 +34,12 @@ async function sendTestMail(address: string | undefined): Promise<void> {
   const { ADDRESS } = parseInput(z.object({ ADDRESS: emailSchema }), { ADDRESS: address ?? '' });
   const settings = parseEnvironment(settingsSchema.pick({ SMTP_URL: true, MAIL_FROM: true }), process.env);
   const t = getTranslator('en');
-  await createSmtpMailer(settings).send({
-    to: ADDRESS,
-    subject: t('onboarding.testMail.subject'),
-    text: t('onboarding.testMail.text'),
-  });
+  const message = { to: ADDRESS, subject: t('onboarding.testMail.subject'), text: t('onboarding.testMail.text') };
+  await createSmtpMailer(settings)
+    .send(message)
+    .catch((error: Error) => {
+      throw new Error(`Sending through SMTP_URL failed: ${error.message}`);
+    });
 }
 
 /** Returns the line to print. */
