@@ -9,6 +9,7 @@ import { serverAreas } from './areas';
 import type { ServerContext, ServerDependencies } from './context';
 import { openDatabaseContext } from './database/databaseContext';
 import { startJobWorker } from './jobs/worker';
+import { installTimeZoneRules } from './timeZoneRules';
 
 export interface RunningServer {
   context: ServerContext;
@@ -27,6 +28,7 @@ export async function startServer(
   dependencies: ServerDependencies,
   wrapApp: (app: Express) => RequestListener = (app) => app,
 ): Promise<RunningServer> {
+  installTimeZoneRules();
   const { settings, logger } = dependencies;
   const context: ServerContext = { ...dependencies, ...(await openDatabaseContext(settings.DATABASE_URL, logger)) };
   const jobWorker = await startJobWorker(context, serverAreas);

@@ -2,6 +2,9 @@
 require('tsx/cjs');
 
 const { DomainError } = require('../../domain/errors');
+const { installTimeZoneRules } = require('../timeZoneRules');
+
+installTimeZoneRules();
 
 module.exports = async function runTask({ modulePath, exportName, input }) {
   try {
