@@ -5,6 +5,10 @@ import getPort from 'get-port';
 
 import type { Mailbox } from '../../dev/server/mailbox';
 import { PROJECT_DIRECTORY } from '../../dev/webBuild';
+import packageJson from '../../package.json';
+
+// The start script is `node <arguments> <entry file>`.
+const NODE_ARGS = packageJson.scripts.start.split(' ').slice(1, -1);
 
 export interface ServerProcess {
   url: string;
@@ -27,7 +31,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
   const { databaseUrl, mailbox, entryPath = 'server/main.ts' } = options;
   const port = options.port ?? (await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, [...NODE_ARGS, entryPath], {
     cwd: PROJECT_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
