@@ -126,8 +126,8 @@ export function replaceSourceEvents(
 
   const changedCount = staleRows.length + changes.length;
   const wasJustSynced = (source.last_synced_at ?? '') > addMs(now, -millisecondsInMinute);
-  if (changedCount > 0 || source.sync_error !== null || !wasJustSynced) {
-    store.put('calendar_sources', { ...source, last_synced_at: now, sync_error: null });
+  if (changedCount > 0 || source.last_error !== null || !wasJustSynced) {
+    store.put('calendar_sources', { ...source, last_synced_at: now, last_error: null });
   }
   return { event_count: matches.length, changed_count: changedCount };
 }

@@ -1,14 +1,17 @@
+import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
-import { pick } from 'es-toolkit';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { difference, pick, without } from 'es-toolkit';
 
 import { pickChangedFields } from '../sync/changedFields';
 import type { OpDraft } from '../sync/protocol';
 import { isLive } from '../sync/row';
-import { formatRecurrenceRule, parseRecurrenceRule, WEEKDAYS } from '../tasks/recurrenceRule';
+import { formatRecurrenceRule, parseRecurrenceRule, WEEKDAYS, type Weekday } from '../tasks/recurrenceRule';
 import { addMs } from '../time/timestamps';
 import { fromWallClock, toWallClock } from '../time/wallClock';
-import { addDaysToDate } from './dates';
+import { addDaysToDate, getUtcDate } from './dates';
 import { TIME_FIELDS } from './eventOps';
 import { getStartDate, iterateSeries, moveTimes, type Occurrence } from './occurrences';
 import { eventFieldsSchema, type EventFields } from './schemas';
@@ -56,35 +59,47 @@ function buildSeriesEnd(series: CalendarEvent, date: string, timeZone: string): 
   return hasOccurrence({ ...series, ...changes }, timeZone) ? buildUpdate(series.id, changes) : buildDelete(series);
 }
 
-function countDaysBetween(from: EventTimes, to: EventTimes, timeZone: string): number {
-  return (Date.parse(getStartDate(to, timeZone)) - Date.parse(getStartDate(from, timeZone))) / millisecondsInDay;
+function countDaysBetween(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }
 
-function getWeekday(times: EventTimes, timeZone: string) {
-  return WEEKDAYS[(new Date(getStartDate(times, timeZone)).getUTCDay() + 6) % WEEKDAYS.length] ?? 'MO';
+function getWeekday(date: string): Weekday {
+  return WEEKDAYS[(new Date(date).getUTCDay() + 6) % WEEKDAYS.length] as Weekday;
 }
 
-/** A series on chosen weekdays, moved to another weekday, trades the old weekday for the new one. */
-function followWeekdayMove(occurrence: Occurrence, fields: EventFields, timeZone: string): EventFields {
+/**
+ * How a series follows one occurrence to another day. A series on chosen weekdays trades that occurrence's weekday
+ * for the new one and leaves its other weekdays alone. A monthly or yearly one takes the new day of the month.
+ */
+function planSeriesMove(occurrence: Occurrence, fields: EventFields, timeZone: string) {
+  const [oldDate, newDate] = [getStartDate(occurrence, timeZone), getStartDate(fields, timeZone)];
+  if (oldDate === newDate) return { fields, moveDate: (date: string) => date };
+  const shiftDate = (date: string) => addDaysToDate(date, countDaysBetween(oldDate, newDate));
   const rule = parseRecurrenceRule(fields.recurrence_rule ?? '');
-  const [oldWeekday, newWeekday] = [getWeekday(occurrence, timeZone), getWeekday(fields, timeZone)];
-  const isRuleUnchanged = fields.recurrence_rule === occurrence.event.recurrence_rule;
-  if (!isRuleUnchanged || !rule?.weekdays.includes(oldWeekday) || rule.weekdays.includes(newWeekday)) return fields;
-  const weekdays = rule.weekdays.map((weekday) => (weekday === oldWeekday ? newWeekday : weekday));
-  return { ...fields, recurrence_rule: formatRecurrenceRule({ ...rule, weekdays }) };
+  if (rule?.frequency === 'MONTHLY' || rule?.frequency === 'YEARLY') {
+    const countMonths = (date: string) => differenceInCalendarMonths(new UTCDate(date), new UTCDate(oldDate));
+    return {
+      fields,
+      moveDate: (date: string) => getUtcDate(addMonths(new UTCDate(newDate), countMonths(date)).toISOString()),
+    };
+  }
+  if (!rule?.weekdays.length || fields.recurrence_rule !== occurrence.event.recurrence_rule) {
+    return { fields, moveDate: shiftDate };
+  }
+  const weekdays = [...without(rule.weekdays, getWeekday(oldDate)), getWeekday(newDate)];
+  return {
+    fields: { ...fields, recurrence_rule: formatRecurrenceRule({ ...rule, weekdays }) },
+    moveDate: (date: string) => (getWeekday(date) === getWeekday(oldDate) ? shiftDate(date) : date),
+  };
 }
 
-/** Moves the start of the series by as many days as the edited occurrence moved, to its new time of day. */
-function buildSeriesChanges(occurrence: Occurrence, fields: EventFields, timeZone: string): Partial<EventFields> {
-  const changes = pickChangedFields(getOccurrenceFields(occurrence), fields);
-  const stopsRepeating = changes.recurrence_rule === null;
-  if (!stopsRepeating && !TIME_FIELDS.some((field) => field in changes)) return changes;
-
-  const dayOffset = stopsRepeating ? 0 : countDaysBetween(occurrence, occurrence.event, timeZone);
-  if (dayOffset === 0) return { ...changes, ...pick(fields, TIME_FIELDS) };
-  const zone = fields.all_day ? 'UTC' : timeZone;
-  const startAt = fromWallClock(addDays(toWallClock(fields.start_at, zone), dayOffset), zone);
-  return { ...changes, ...moveTimes(fields, startAt) };
+/** The time of day and length of `times`, on `date`. */
+function moveToDate(times: EventTimes, date: string, timeZone: string): EventTimes {
+  const dayOffset = countDaysBetween(getStartDate(times, timeZone), date);
+  // Converting through the wall clock would move a time in the repeated hour of a clock change.
+  if (dayOffset === 0) return pick(times, TIME_FIELDS);
+  const zone = times.all_day ? 'UTC' : timeZone;
+  return moveTimes(times, fromWallClock(addDays(toWallClock(times.start_at, zone), dayOffset), zone));
 }
 
 export function buildEditDrafts(
@@ -95,7 +110,7 @@ export function buildEditDrafts(
 ): OpDraft[] {
   const { event, key } = occurrence;
   const date = getStartDate(occurrence, timeZone);
-  const fields = followWeekdayMove(occurrence, editedFields, timeZone);
+  const { fields, moveDate } = planSeriesMove(occurrence, editedFields, timeZone);
   const buildInsert = (overrides: Partial<CalendarEvent>): OpDraft => ({
     table: 'events',
     op: 'insert',
@@ -107,10 +122,20 @@ export function buildEditDrafts(
     return [insert, buildUpdate(event.id, { skip_date: date })];
   }
   if (scope === 'following') {
-    const insert = buildInsert({ skipped_dates: event.skipped_dates.filter((skippedDate) => skippedDate > date) });
-    return [insert, buildSeriesEnd(event, date, timeZone)];
+    const skippedDates = event.skipped_dates.filter((skippedDate) => skippedDate > date).map(moveDate);
+    return [buildInsert({ skipped_dates: skippedDates }), buildSeriesEnd(event, date, timeZone)];
   }
-  return [buildUpdate(event.id, buildSeriesChanges(occurrence, fields, timeZone))];
+
+  const changes = pickChangedFields(getOccurrenceFields(occurrence), fields);
+  // A series that stops repeating becomes the occurrence that was opened.
+  if (changes.recurrence_rule === null) return [buildUpdate(event.id, { ...changes, ...pick(fields, TIME_FIELDS) })];
+  if (!TIME_FIELDS.some((field) => field in changes)) return [buildUpdate(event.id, changes)];
+  const skippedDates = event.skipped_dates.map(moveDate);
+  return [
+    buildUpdate(event.id, { ...changes, ...moveToDate(fields, moveDate(getStartDate(event, timeZone)), timeZone) }),
+    ...difference(event.skipped_dates, skippedDates).map((oldDate) => buildUpdate(event.id, { restore_date: oldDate })),
+    ...difference(skippedDates, event.skipped_dates).map((newDate) => buildUpdate(event.id, { skip_date: newDate })),
+  ];
 }
 
 /** Deleting more than one occurrence also deletes those among them that were edited alone. */

@@ -29,7 +29,7 @@ export function createSource(fields: NewSource, stamp: string): CalendarSource {
     installation_id: null,
     google_account_id: null,
     last_synced_at: null,
-    sync_error: null,
+    last_error: null,
     ...fields,
     member_ids: fields.member_ids?.length ? fields.member_ids : [fields.member_id],
   };
@@ -50,7 +50,7 @@ export function saveSource(store: RowStore, changed: CalendarSource): void {
   const source = { ...changed, member_ids: changed.member_ids.length > 0 ? changed.member_ids : [changed.member_id] };
   if (!source.shared) {
     if (previous.shared) eraseEvents(store, source.id);
-    return store.put('calendar_sources', { ...source, last_synced_at: null, sync_error: null });
+    return store.put('calendar_sources', { ...source, last_synced_at: null, last_error: null });
   }
   store.put('calendar_sources', source);
 

@@ -20,8 +20,8 @@ export function isSourceStale(source: CalendarSource, now: string): boolean {
 /** Keeps the calendar's events: a failed read is not an empty calendar. */
 export function setSyncError(store: RowStore, sourceId: string, code: SyncErrorCode | null): void {
   const source = store.get('calendar_sources', sourceId);
-  if (source && (source.shared || source.write_target) && source.sync_error !== code) {
-    store.put('calendar_sources', { ...source, sync_error: code });
+  if (source && (source.shared || source.write_target) && source.last_error !== code) {
+    store.put('calendar_sources', { ...source, last_error: code });
   }
 }
 

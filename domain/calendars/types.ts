@@ -23,7 +23,7 @@ export interface CalendarSource extends SyncedRow {
   google_account_id: string | null;
   last_synced_at: string | null;
   /** Why the server's last attempt failed. */
-  sync_error: SyncErrorCode | null;
+  last_error: SyncErrorCode | null;
 }
 
 export interface GoogleAccount extends SyncedRow {

@@ -7,6 +7,7 @@ import { getLocalDate, includesDate } from './localDates';
 
 /** A shorter event is drawn this long, so that it can be read and tapped. */
 const MIN_BLOCK_MINUTES = 30;
+const MAX_CASCADE_INDENT = 0.25;
 
 /** `start` and the exclusive `end` are minutes of a day for a block, and day indexes for a bar. */
 interface Extent {
@@ -55,6 +56,23 @@ export function placeBlocks(entries: DisplayEntry[], date: string): PlacedEntry[
       return { entry, start, end: Math.max(endMinute, start + MIN_BLOCK_MINUTES) };
     });
   return assignLanes(extents);
+}
+
+/**
+ * Where a block goes across its column, as fractions, and the minute at which another block covers its text. Blocks
+ * sit side by side, except in a narrow column, where one that starts clearly later is laid over the earlier one.
+ */
+export function getBlockFrame(block: PlacedEntry, blocks: PlacedEntry[], isNarrow: boolean) {
+  const { start, end, laneIndex, laneCount } = block;
+  const neighbors = blocks.filter((other) => other !== block && other.start < end && other.end > start);
+  const canCascade =
+    isNarrow &&
+    neighbors.every((other) => (other.start - start) * Math.sign(other.laneIndex - laneIndex) >= MIN_BLOCK_MINUTES);
+  if (!canCascade) return { left: laneIndex / laneCount, width: 1 / laneCount, textEnd: end };
+
+  const left = (laneIndex / laneCount) * MAX_CASCADE_INDENT;
+  const coveringStarts = neighbors.filter((other) => other.laneIndex > laneIndex).map((other) => other.start);
+  return { left, width: 1 - left, textEnd: Math.min(end, ...coveringStarts) };
 }
 
 export function placeBars(entries: DisplayEntry[], dates: string[]): PlacedEntry[] {

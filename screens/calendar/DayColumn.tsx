@@ -1,28 +1,27 @@
 import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type Animated } from 'react-native';
 
 import { radii, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { getLocalDate } from '../../lib/calendars/localDates';
-import { getMinuteOfDay, placeBlocks } from '../../lib/calendars/timelineLayout';
+import { getBlockFrame, getMinuteOfDay, placeBlocks } from '../../lib/calendars/timelineLayout';
 import { formatTime } from '../../lib/format/dates';
 import { EventBlock } from './EventBlock';
 import type { CalendarViewProps } from './viewProps';
-
-/** In a narrow column, overlapping blocks cascade within this share of the width instead of dividing all of it. */
-const CASCADE_WIDTH = 0.4;
 
 interface DayColumnProps extends Pick<CalendarViewProps, 'entries' | 'now' | 'onCreate'> {
   date: string;
   hourHeight: number;
   isCompact: boolean;
+  scrollOffset: Animated.Value;
 }
 
-export function DayColumn({ date, entries, now, onCreate, hourHeight, isCompact }: DayColumnProps) {
+export function DayColumn({ date, entries, now, onCreate, hourHeight, isCompact, scrollOffset }: DayColumnProps) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const minuteHeight = hourHeight / minutesInHour;
+  const blocks = placeBlocks(entries, date);
 
   return (
     <View style={styles.column}>
@@ -35,17 +34,17 @@ export function DayColumn({ date, entries, now, onCreate, hourHeight, isCompact 
           style={StyleSheet.absoluteFill}
         />
       )}
-      {placeBlocks(entries, date).map(({ entry, start, end, laneIndex, laneCount }) => {
-        const left = (laneIndex / laneCount) * (isCompact ? CASCADE_WIDTH : 1);
-        const width = isCompact ? 1 - left : 1 / laneCount;
-        const frame = { top: start * minuteHeight, height: (end - start) * minuteHeight, left, width };
+      {blocks.map((block) => {
+        const { left, width, textEnd } = getBlockFrame(block, blocks, isCompact);
         return (
           <EventBlock
-            key={entry.key}
-            entry={entry}
+            key={block.entry.key}
+            entry={block.entry}
             now={now}
-            frame={frame}
+            frame={{ top: block.start * minuteHeight, height: (block.end - block.start) * minuteHeight, left, width }}
+            textHeight={(textEnd - block.start) * minuteHeight}
             captionDate={isCompact ? undefined : date}
+            scrollOffset={scrollOffset}
           />
         );
       })}

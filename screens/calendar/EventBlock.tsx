@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { Animated, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
@@ -12,6 +12,7 @@ import { MAX_GRID_FONT_SCALE } from './viewProps';
 
 const COMPACT_LINE_HEIGHT = 13;
 const LINE_HEIGHT = 18;
+const PINNED_TEXT_HEIGHT = 44;
 
 interface EventBlockProps {
   entry: DisplayEntry;
@@ -20,18 +21,34 @@ interface EventBlockProps {
   frame: { top: number; height: number; left: number; width: number };
   /** Adds a line with the event's times on this date. Without it the block is compact, for narrow columns. */
   captionDate?: string;
+  /** The height that other blocks leave uncovered. */
+  textHeight?: number;
+  /** Keeps the text in view while the top of the block is scrolled away. */
+  scrollOffset?: Animated.Value;
 }
 
 /** An event on the timeline, or in the all-day row above it. */
-export function EventBlock({ entry, now, frame, captionDate }: EventBlockProps) {
+export function EventBlock({
+  entry,
+  now,
+  frame,
+  captionDate,
+  textHeight = frame.height,
+  scrollOffset,
+}: EventBlockProps) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const { solid, fill } = useEventColors(entry.color);
   const caption = captionDate && formatEntryCaption(entry, captionDate);
   const position: ViewStyle = { ...frame, left: `${frame.left * 100}%`, width: `${frame.width * 100}%` };
   const titleLineCount = caption
-    ? (frame.height - spacing.sm) / LINE_HEIGHT - 1
-    : (frame.height - spacing.xs) / COMPACT_LINE_HEIGHT;
+    ? (textHeight - spacing.sm) / LINE_HEIGHT - 1
+    : (textHeight - spacing.xs) / COMPACT_LINE_HEIGHT;
+  const translateY = scrollOffset?.interpolate({
+    inputRange: [frame.top, frame.top + Math.max(1, textHeight - PINNED_TEXT_HEIGHT)],
+    outputRange: [0, Math.max(0, textHeight - PINNED_TEXT_HEIGHT)],
+    extrapolate: 'clamp',
+  });
 
   return (
     <Touchable
@@ -39,20 +56,22 @@ export function EventBlock({ entry, now, frame, captionDate }: EventBlockProps) 
       onPress={() => navigation.navigate('EventDetail', { entryKey: entry.key })}
       style={[styles.block, caption ? styles.roomy : null, position, { backgroundColor: fill, borderLeftColor: solid }]}
     >
-      <AppText
-        variant="label"
-        numberOfLines={Math.max(1, Math.floor(titleLineCount))}
-        ellipsizeMode={caption ? 'tail' : 'clip'}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        style={caption ? styles.title : styles.compactTitle}
-      >
-        {formatEntryTitle(entry)}
-      </AppText>
-      {caption ? (
-        <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-          {caption}
+      <Animated.View style={translateY && { transform: [{ translateY }] }}>
+        <AppText
+          variant="label"
+          numberOfLines={Math.max(1, Math.floor(titleLineCount))}
+          ellipsizeMode={caption ? 'tail' : 'clip'}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          style={caption ? styles.title : styles.compactTitle}
+        >
+          {formatEntryTitle(entry)}
         </AppText>
-      ) : null}
+        {caption ? (
+          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+            {caption}
+          </AppText>
+        ) : null}
+      </Animated.View>
     </Touchable>
   );
 }

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { useDisplayEntry } from '../../hooks/useCalendarRows';
 import { useEventActions } from '../../hooks/useEventActions';
 import { useCurrentMember, useHousehold } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
+import type { DisplayEntry } from '../../lib/calendars/displayEntries';
 import {
   describeHomeTime,
   describeLastSync,
@@ -48,8 +50,16 @@ export default function EventDetailScreen({ route }: StaticScreenProps<{ entryKe
   const { time_zone: homeTimeZone } = useHousehold();
   const now = useNow();
   const { deleteEvent } = useEventActions();
-  const entry = useDisplayEntry(route.params.entryKey);
+  // Stays on screen while the sheet closes.
+  const [deletedEntry, setDeletedEntry] = useState<DisplayEntry>();
+  const entry = useDisplayEntry(route.params.entryKey) ?? deletedEntry;
   if (!entry) return <MissingEvent />;
+
+  async function deleteAndClose(entryToDelete: DisplayEntry) {
+    setDeletedEntry(entryToDelete);
+    if (await deleteEvent(entryToDelete)) navigation.goBack();
+    else setDeletedEntry(undefined);
+  }
 
   const { source_id: sourceId, recurrence_rule: rule, repeat_until: repeatUntil, title } = entry.event;
   const recurrence = describeRecurrence(rule);
@@ -59,7 +69,7 @@ export default function EventDetailScreen({ route }: StaticScreenProps<{ entryKe
         <Button
           variant="danger"
           label={t('common.delete')}
-          onPress={async () => (await deleteEvent(entry)) && navigation.goBack()}
+          onPress={() => deleteAndClose(entry)}
           style={styles.button}
         />
       )}

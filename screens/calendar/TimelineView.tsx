@@ -1,8 +1,8 @@
 import { minutesInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { MIN_TOUCH_SIZE, spacing, type Colors } from '../../constants/theme';
@@ -16,10 +16,12 @@ import { DayColumn } from './DayColumn';
 import { MAX_GRID_FONT_SCALE, type CalendarViewProps } from './viewProps';
 
 const HOURS = range(24);
-const MORNING_HOUR = 7.75;
+const MORNING_HOUR = 8;
 const GUTTER_WIDTH = 44;
 /** In the day view half an hour is a full touch target. */
 const HOUR_HEIGHTS = { day: 2 * MIN_TOUCH_SIZE, week: MIN_TOUCH_SIZE };
+/** How many whole hours before the current one a view opens at. */
+const PAST_HOUR_COUNTS = { day: 0, week: 1 };
 const MIN_WINDOW_HEIGHT_FOR_STRIP = 700;
 
 /** The hours of one day or of a week. */
@@ -28,13 +30,16 @@ export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view:
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [scrollOffset] = useState(() => new Animated.Value(0));
   const { height: windowHeight } = useWindowDimensions();
   const dates = view === 'day' ? [selectedDate] : viewProps.dates;
   const hourHeight = HOUR_HEIGHTS[view];
 
   function scrollToStartingHour() {
-    const hour = dates.includes(getLocalDate(now)) ? getMinuteOfDay(now) / minutesInHour - 1.5 : MORNING_HOUR;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, hour) * hourHeight, animated: false });
+    const hour = dates.includes(getLocalDate(now))
+      ? Math.floor(getMinuteOfDay(now) / minutesInHour) - PAST_HOUR_COUNTS[view]
+      : MORNING_HOUR;
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, hour * hourHeight - spacing.md), animated: false });
   }
 
   return (
@@ -46,7 +51,9 @@ export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view:
           <AllDayRow dates={dates} entries={entries} now={now} />
         </View>
       </View>
-      <ScrollView
+      <Animated.ScrollView
+        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], { useNativeDriver: true })}
+        scrollEventThrottle={16}
         ref={scrollViewRef}
         role="region"
         aria-label={t('calendar.hours')}
@@ -79,10 +86,11 @@ export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view:
               onCreate={onCreate}
               hourHeight={hourHeight}
               isCompact={view === 'week'}
+              scrollOffset={scrollOffset}
             />
           ))}
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function SourceHeader({ name, source, caption, problem }: SourceHeaderPro
   const status = source?.shared ? describeLastSync(source, now) : t('calendar.sources.private');
 
   function describeProblem() {
-    if (source?.sync_error) return t(`calendar.syncErrors.${source.sync_error}`);
+    if (source?.last_error) return t(`calendar.syncErrors.${source.last_error}`);
     if (!source || !isSourceStale(source, now)) return undefined;
     return t(source.provider === 'device' ? 'calendar.sources.staleDevice' : 'calendar.sources.stale');
   }

@@ -50,7 +50,9 @@ export const planCalendarJobs: JobPlanner = ({ table, id, row }, { before, after
   if (table === 'calendar_sources') {
     const jobs = planSourceSync(row);
     const previous = jobs.length > 0 && before.get(table, id);
-    return previous && getSyncSettingsKey(previous) !== getSyncSettingsKey(row) ? jobs : [];
+    if (!previous) return [];
+    const wasErased = previous.last_synced_at !== null && row.last_synced_at === null;
+    return wasErased || getSyncSettingsKey(previous) !== getSyncSettingsKey(row) ? jobs : [];
   }
   return [];
 };

@@ -25,7 +25,7 @@ create table calendar_sources (
   installation_id text,
   google_account_id uuid references google_accounts on delete cascade,
   last_synced_at timestamptz,
-  sync_error text
+  last_error text
 );
 create index on calendar_sources (member_id);
 create index on calendar_sources (google_account_id);

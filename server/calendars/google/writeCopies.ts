@@ -88,7 +88,7 @@ export async function writeCopies(
     await applyChange(client, source, change, explanation).catch(countRefusal);
   }
 
-  if (refusalCount > 0 || source.sync_error === 'write_refused') {
+  if (refusalCount > 0 || source.last_error === 'write_refused') {
     const code = refusalCount > 0 ? 'write_refused' : null;
     await changeHousehold(context, household.id, (store) => setSyncError(store, source.id, code));
   }

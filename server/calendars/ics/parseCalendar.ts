@@ -43,13 +43,15 @@ function listSeriesEvents(seriesKey: string, series: IcsEvent[], window: TimeWin
       .map(({ event, slotKey, ...span }) => ({ event, slotKey, times: toEventTimes(span) }))
       .filter(({ times }) => overlapsWindow(times, window));
     const hasSeveralMasters = series.filter((event) => !event.recurrenceId).length > 1;
+    // An override often leaves out the CLASS of its master.
+    const isPrivate = series.some((event) => event.isPrivate);
     return uniqBy(events, ({ event, slotKey, times }) => slotKey + times.start_at + event.title).map(
       ({ event, slotKey, times }) => ({
         external_id: shortenExternalId([seriesKey, slotKey, hasSeveralMasters ? event.title : ''].join()),
         title: event.title,
         ...times,
         is_busy: event.isBusy,
-        is_private: event.isPrivate,
+        is_private: isPrivate,
       }),
     );
   } catch {

@@ -21,7 +21,7 @@ function isWithinUntil(wallMs: number, start: Required<IcsTime>, until: IcsTime 
 }
 
 /**
- * The wall-clock starts that an RRULE gives within `range`. It expands in UTC, which has no DST, so
+ * DTSTART and the wall-clock starts that an RRULE gives within `range`. It expands in UTC, which has no DST, so
  * that any kind of zone can be applied afterwards. Throws for a rule that is malformed or too frequent.
  */
 export function expandRule(rule: string, start: Required<IcsTime>, range: WallRange): number[] {
@@ -44,5 +44,7 @@ export function expandRule(rule: string, start: Required<IcsTime>, range: WallRa
   if (starts.length > MAX_RULE_OCCURRENCE_COUNT) {
     throw new RangeError(`RRULE gives more than ${MAX_RULE_OCCURRENCE_COUNT} occurrences`);
   }
-  return starts.map((time) => time.epochMilliseconds).filter((wallMs) => isWithinUntil(wallMs, start, until));
+  return [start.wallMs, ...starts.map((time) => time.epochMilliseconds)].filter((wallMs) =>
+    isWithinUntil(wallMs, start, until),
+  );
 }

@@ -35,10 +35,10 @@ function getShiftMs({ start, recurrenceId }: Override): number {
 
 function listMasterSpans(master: IcsEvent, range: WallRange): IcsSpan[] {
   const { start, length } = master;
-  const ruleSpans = master.rules
-    .flatMap((rule) => expandRule(rule, start, range))
-    .map((wallMs) => ({ start: { ...start, wallMs }, length }));
-  return uniqBy([...master.addedSpans, { start, length }, ...ruleSpans], (span) => getSlotKey(span.start, master));
+  const starts =
+    master.rules.length > 0 ? master.rules.flatMap((rule) => expandRule(rule, start, range)) : [start.wallMs];
+  const spans = starts.map((wallMs) => ({ start: { ...start, wallMs }, length }));
+  return uniqBy([...master.addedSpans, ...spans], (span) => getSlotKey(span.start, master));
 }
 
 function expandMaster(master: IcsEvent, overrides: Override[], range: WallRange): IcsOccurrence[] {
