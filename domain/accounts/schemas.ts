@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { parseInput } from '../errors';
 import { createLineSchema } from '../input/schemas';
+import { normalizeLine } from '../input/text';
 import { createPhoneSchema, formatPhoneNumber } from './phoneNumber';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -17,7 +18,7 @@ export const emailSchema = createLineSchema(254)
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeLine(code).normalize('NFKC').replace(/[\s-]/g, ''))
   .refine((code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), {
     message: `must be ${SIGN_IN_CODE_LENGTH} digits`,
     params: { code: 'code_malformed' },

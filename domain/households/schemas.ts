@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { colorSchema, createLineSchema, idSchema, timeZoneSchema } from '../input/schemas';
-import { foldText } from '../input/text';
+import { foldText, normalizeLine } from '../input/text';
 import { findInviteCodeInLink } from './invites';
 
 export const householdNameSchema = createLineSchema(80);
@@ -10,7 +10,12 @@ export const displayNameSchema = createLineSchema(60);
 /** Also takes a pasted link, or the whole message that held it. */
 export const inviteCodeSchema = z
   .string()
-  .overwrite((text) => (findInviteCodeInLink(text) ?? text).normalize('NFKC').replace(/[\s-]/g, '').toUpperCase())
+  .overwrite((text) =>
+    normalizeLine(findInviteCodeInLink(text) ?? text)
+      .normalize('NFKC')
+      .replace(/[\s-]/g, '')
+      .toUpperCase(),
+  )
   .pipe(createLineSchema(64));
 
 export const createHouseholdSchema = z.object({

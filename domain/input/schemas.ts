@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
+import { MAX_TIMESTAMP, MIN_TIMESTAMP } from '../time/timestamps';
 import { isValidTimeZone } from '../time/wallClock';
 import { normalizeLine, normalizeParagraphs } from './text';
 
 export const idSchema = z.guid().toLowerCase();
-
-const MIN_TIMESTAMP = '1900-01-01T00:00:00.000Z';
-const MAX_TIMESTAMP = '3000-01-01T00:00:00.000Z';
 
 /** Normalizes to `toISOString` form, so that timestamps compare correctly as strings. */
 export const timestampSchema = z.iso
@@ -38,4 +36,14 @@ export function createLineSchema(maxLength: number) {
 /** Multi-line text, possibly empty, of at most `maxLength` characters. */
 export function createParagraphsSchema(maxLength: number) {
   return z.string().overwrite(normalizeParagraphs).max(maxLength, `must be at most ${maxLength} characters`);
+}
+
+/** Checks the length first, because zod would report each bad entry of a list of any length. `code` names the error. */
+export function createListSchema<Item extends z.ZodType>(itemSchema: Item, maxLength: number, code?: string) {
+  return z
+    .custom<z.input<Item>[]>((value) => !Array.isArray(value) || value.length <= maxLength, {
+      message: `must hold at most ${maxLength} entries`,
+      params: { code },
+    })
+    .pipe(z.array(itemSchema));
 }

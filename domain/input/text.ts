@@ -1,8 +1,16 @@
 // PostgreSQL rejects NUL and unpaired surrogates. Zero-width spaces make blank text look filled.
 const UNSTORABLE_CHARACTERS = /[\0\u200b\ufeff\ud800-\udfff]/gu;
+// Normalization sorts a run of combining marks in quadratic time. As in UAX #15's stream-safe format, an invisible
+// U+034F after every 30 ends the run. U+FF9E and U+FF9F are letters that NFKC turns into marks.
+const LONG_MARK_RUN = /(?:(?!\u034f)[\p{M}\uff9e\uff9f]){30}(?!\u034f)/gu;
 
 export function normalizeParagraphs(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  return text
+    .replace(UNSTORABLE_CHARACTERS, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(LONG_MARK_RUN, '$&\u034f')
+    .normalize('NFC')
+    .trim();
 }
 
 export function normalizeLine(text: string): string {

@@ -43,6 +43,6 @@ export function formatIngredientLines(ingredients: IngredientLine[]): string[] {
 /** The first number in text such as "Serves 4-6". Zero when there is none, or when it is a fraction. */
 export function findServingCount(text: string): number {
   const [, whole = '0', fraction] =
-    /(^-\d+|\d+)([.,](?:\d?[1-9]|\d{3})|(?: \d)?[/⁄])?/.exec(text.normalize('NFKC')) ?? [];
+    /(^-\d+|\d+)([.,](?:\d?[1-9]|\d{3})|(?: \d)?[/⁄])?/.exec(normalizeLine(text).normalize('NFKC')) ?? [];
   return fraction ? 0 : Number(whole);
 }

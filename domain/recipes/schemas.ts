@@ -1,14 +1,19 @@
 import { z } from 'zod';
 
-import { createLineSchema, createParagraphsSchema, idSchema } from '../input/schemas';
-import { MAX_LINE_COUNT, MAX_SERVINGS, MAX_TITLE_LENGTH } from './limits';
+import { createLineSchema, createListSchema, createParagraphsSchema, idSchema } from '../input/schemas';
+import {
+  isWithinIngredientsLength,
+  isWithinStepsLength,
+  MAX_INGREDIENTS_LENGTH,
+  MAX_LINE_COUNT,
+  MAX_SERVINGS,
+  MAX_STEPS_LENGTH,
+  MAX_TITLE_LENGTH,
+} from './limits';
 import { webLinkSchema } from './links';
 
-function createListSchema<Item extends z.ZodType>(itemSchema: Item, code: string) {
-  return z.array(itemSchema).refine((items) => items.length <= MAX_LINE_COUNT, {
-    message: `must hold at most ${MAX_LINE_COUNT} entries`,
-    params: { code },
-  });
+function describeTotalLimit(maxLength: number) {
+  return { message: `must be at most ${maxLength} characters in total`, params: { code: 'recipe_text_too_long' } };
 }
 
 const ingredientSchema = z.object({
@@ -16,6 +21,8 @@ const ingredientSchema = z.object({
   aisle: createLineSchema(40).nullish(),
   heading: createLineSchema(MAX_TITLE_LENGTH).optional(),
 });
+
+const stepSchema = createParagraphsSchema(10_000).min(1, 'must not be blank');
 
 export const servingsSchema = z
   .number()
@@ -29,8 +36,14 @@ export const recipeFieldsSchema = z.object({
   title: createLineSchema(MAX_TITLE_LENGTH),
   source_url: webLinkSchema.nullable(),
   servings: servingsSchema.nullable(),
-  ingredients: createListSchema(ingredientSchema, 'too_many_ingredients'),
-  steps: createListSchema(createParagraphsSchema(10_000).min(1, 'must not be blank'), 'too_many_steps'),
+  ingredients: createListSchema(ingredientSchema, MAX_LINE_COUNT, 'too_many_ingredients').refine(
+    isWithinIngredientsLength,
+    describeTotalLimit(MAX_INGREDIENTS_LENGTH),
+  ),
+  steps: createListSchema(stepSchema, MAX_LINE_COUNT, 'too_many_steps').refine(
+    isWithinStepsLength,
+    describeTotalLimit(MAX_STEPS_LENGTH),
+  ),
 });
 
 export type RecipeFields = z.output<typeof recipeFieldsSchema>;

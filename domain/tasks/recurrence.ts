@@ -5,6 +5,7 @@ import { addYears } from 'date-fns/addYears';
 import { millisecondsInDay } from 'date-fns/constants';
 import { getISODay } from 'date-fns/getISODay';
 
+import { MAX_TIMESTAMP } from '../time/timestamps';
 import { fromWallClock, toWallClock, type WallClock } from '../time/wallClock';
 import { WEEKDAYS, type RecurrenceRule } from './recurrenceRule';
 
@@ -31,8 +32,8 @@ function listPeriodOccurrences(rule: RecurrenceRule, anchor: WallClock, periodIn
     .filter((occurrence) => occurrence >= anchor);
 }
 
-/** Yields the occurrences strictly after `after`, in order and without end. */
-export function* iterateOccurrences({ rule, anchorAt, timeZone }: Recurrence, after: string): Generator<string, never> {
+/** Yields the occurrences strictly after `after`, in order, until MAX_TIMESTAMP. */
+export function* iterateOccurrences({ rule, anchorAt, timeZone }: Recurrence, after: string): Generator<string, null> {
   const anchor = toWallClock(anchorAt, timeZone);
   const afterMs = Date.parse(after);
   const maxPeriodMs = PERIODS[rule.frequency].maxDayCount * rule.interval * millisecondsInDay;
@@ -43,11 +44,12 @@ export function* iterateOccurrences({ rule, anchorAt, timeZone }: Recurrence, af
     for (const wallClock of listPeriodOccurrences(rule, anchor, periodIndex)) {
       const isAnchor = wallClock.getTime() === anchor.getTime();
       const occurrence = isAnchor ? anchorAt : fromWallClock(wallClock, timeZone);
+      if (occurrence >= MAX_TIMESTAMP) return null;
       if (Date.parse(occurrence) > afterMs) yield occurrence;
     }
   }
 }
 
-export function findNextOccurrence(recurrence: Recurrence, after: string): string {
+export function findNextOccurrence(recurrence: Recurrence, after: string): string | null {
   return iterateOccurrences(recurrence, after).next().value;
 }

@@ -21,11 +21,11 @@ export function startSchedule(dueAt: string | null, ruleText: string | null, tim
   const recurrence = getRecurrence(schedule, timeZone);
   if (!recurrence) return schedule;
   const everyPeriod = { ...recurrence, rule: { ...recurrence.rule, interval: 1 } };
-  const firstDueAt = findNextOccurrence(everyPeriod, addMs(recurrence.anchorAt, -1));
+  const firstDueAt = findNextOccurrence(everyPeriod, addMs(recurrence.anchorAt, -1)) ?? dueAt;
   return { ...schedule, due_at: firstDueAt, recurrence_anchor_at: firstDueAt };
 }
 
-/** The first occurrence after both the due time and `completedAt`, or null if the task does not repeat. */
+/** The first occurrence after both the due time and `completedAt`, or null if there is none. */
 export function findNextDueAt(schedule: Schedule, completedAt: string, timeZone: string): string | null {
   const recurrence = getRecurrence(schedule, timeZone);
   if (!recurrence || schedule.due_at === null) return null;

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { MAX_MEMBER_COUNT } from '../households/members';
-import { createLineSchema, createParagraphsSchema, idSchema, timestampSchema } from '../input/schemas';
+import {
+  createLineSchema,
+  createListSchema,
+  createParagraphsSchema,
+  idSchema,
+  timestampSchema,
+} from '../input/schemas';
 import { recurrenceRuleSchema } from './recurrenceRule';
 
 const MAX_REMIND_OFFSET_MIN = 366 * 24 * 60;
@@ -13,7 +19,7 @@ export const taskFieldsSchema = z.object({
     .nullable()
     .transform((notes) => notes ?? ''),
   assignee_id: idSchema,
-  rotation_member_ids: z.array(idSchema).max(MAX_MEMBER_COUNT),
+  rotation_member_ids: createListSchema(idSchema, MAX_MEMBER_COUNT),
   due_at: timestampSchema.nullable(),
   remind_offset_min: z.int().min(0).max(MAX_REMIND_OFFSET_MIN).nullable(),
   recurrence_rule: recurrenceRuleSchema.nullable(),

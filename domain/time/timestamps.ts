@@ -1,5 +1,9 @@
 // A timestamp is a string in `toISOString` form, so string order is time order.
 
+export const MIN_TIMESTAMP = '1900-01-01T00:00:00.000Z';
+/** Exclusive. */
+export const MAX_TIMESTAMP = '3000-01-01T00:00:00.000Z';
+
 export function addMs(timestamp: string, durationMs: number): string {
   return new Date(Date.parse(timestamp) + durationMs).toISOString();
 }

@@ -7,6 +7,7 @@ import { idSchema } from '../../domain/input/schemas';
 import { authenticateMember } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import { createSharedRateLimiter, enforceRateLimit } from '../http/rateLimit';
+import { createRequestQueue } from '../http/requestQueue';
 import { readUpload } from './readUpload';
 import { shrinkImage } from './shrinkImage';
 
@@ -15,20 +16,23 @@ const UPLOAD_RATE_LIMIT = { name: 'media_upload', requestCount: 500, windowSecon
 export function createMediaRouter(context: ServerContext): Router {
   const { pool, getNow } = context;
   const uploadLimiter = createSharedRateLimiter(pool, UPLOAD_RATE_LIMIT);
+  const enqueueUpload = createRequestQueue();
   const router = Router();
 
   router.post('/media', async (request, response) => {
-    const { householdId, member } = await authenticateMember(context, request);
+    const { householdId, member, sessionId } = await authenticateMember(context, request);
     assertAdult(member, 'upload images');
     await enforceRateLimit(uploadLimiter, householdId);
-    const content = await shrinkImage(await readUpload(request, response));
-    // A repeated upload gets the first one's id.
-    const { rows } = await pool.query<{ id: string }>(
-      `insert into media (household_id, content, uploaded_at) values ($1, $2, $3)
+    await enqueueUpload(sessionId, response, async () => {
+      const content = await shrinkImage(await readUpload(request, response));
+      // A repeated upload gets the first one's id.
+      const { rows } = await pool.query<{ id: string }>(
+        `insert into media (household_id, content, uploaded_at) values ($1, $2, $3)
        on conflict (household_id, content_hash) do update set uploaded_at = $3 returning id`,
-      [householdId, content, getNow()],
-    );
-    response.json(rows[0]);
+        [householdId, content, getNow()],
+      );
+      response.json(rows[0]);
+    });
   });
 
   router.get('/media/:id', async (request, response) => {

@@ -5,12 +5,13 @@ import type { MemberCaller } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/pool';
 
-const ROW_BATCH_SIZE = 2000;
+const ROW_BATCH_SIZE = 1000;
+const RECIPE_BATCH_SIZE = 50;
 const IMAGE_BATCH_SIZE = 10;
 
 interface ExportedTable {
   name: string;
-  /** Selects the table's rows, each with its `id`. */
+  /** Selects the table's rows, each with its `id`. It ends in a WHERE clause. */
   query: string;
   values: unknown[];
   batchSize: number;
@@ -22,7 +23,7 @@ function listExportedTables({ tableColumns }: ServerContext, { householdId, memb
     name,
     query: `select ${tableColumns[name].selectList} from ${name} where household_id = $1 and sync_audience = any($2)`,
     values: [householdId, listAudiences(member)],
-    batchSize: ROW_BATCH_SIZE,
+    batchSize: name === 'recipes' ? RECIPE_BATCH_SIZE : ROW_BATCH_SIZE,
   }));
   const media = {
     name: 'media',
@@ -42,8 +43,9 @@ async function* generateRows(database: Database, { name, query, values, batchSiz
   let lastId: string | null = null;
   for (;;) {
     const { rows }: { rows: { id: string; json: string }[] } = await database.query(
-      `select id, (to_jsonb(exported) - '${omittedFields}'::text[])::text as json from (${query}) exported
-       where ${lastIdParameter} is null or id > ${lastIdParameter} order by id limit ${batchSize}`,
+      `select id, (to_jsonb(exported) - '${omittedFields}'::text[])::text as json from (
+         ${query} and (${lastIdParameter} is null or id > ${lastIdParameter}) order by id limit ${batchSize}
+       ) exported order by id`,
       [...values, lastId],
     );
     const lastRow = rows.at(-1);

@@ -1,4 +1,8 @@
-import { MAX_OPS_PER_REQUEST } from '../../domain/sync/protocol';
+import { sumBy } from 'es-toolkit';
+
+import { isPendingOp, type BatchEntry } from '../../domain/sync/opBatch';
+import { MAX_OPS_PER_REQUEST, type OpResult } from '../../domain/sync/protocol';
+import type { TableName } from '../../domain/sync/tables';
 import type { ServerContext } from '../context';
 import { isDatabaseUnavailable } from '../database/errors';
 import { commitOps, type OpsSubmission, type SubmissionOutcome } from './commitOps';
@@ -8,13 +12,22 @@ interface QueuedSubmission extends OpsSubmission {
   reject(error: unknown): void;
 }
 
-/** Takes submissions from the front of `queue` until they add up to a full request's worth of ops. */
-function takeGroup(queue: QueuedSubmission[]): QueuedSubmission[] {
-  let opCount = 0;
+/** A commit holds all the rows of its ops in memory, and an op on one of these can involve a great deal of text. */
+const COSTLY_TABLES: TableName[] = ['recipes', 'calendar_sources'];
+const COSTLY_OP_WEIGHT = 20;
+const MAX_COMMIT_WEIGHT = MAX_OPS_PER_REQUEST;
+
+function getEntryWeight(entry: BatchEntry): number {
+  return isPendingOp(entry) && COSTLY_TABLES.includes(entry.table) ? COSTLY_OP_WEIGHT : 1;
+}
+
+/** Takes items from the front of `queue` until they fill one commit. */
+function takeGroup<Item>(queue: Item[], getWeight: (item: Item) => number): Item[] {
+  let groupWeight = 0;
   let groupSize = 0;
-  for (const submission of queue) {
-    if (opCount >= MAX_OPS_PER_REQUEST) break;
-    opCount += submission.entries.length;
+  for (const item of queue) {
+    if (groupWeight >= MAX_COMMIT_WEIGHT) break;
+    groupWeight += getWeight(item);
     groupSize += 1;
   }
   return queue.splice(0, groupSize);
@@ -26,7 +39,22 @@ export class CommitQueue {
 
   constructor(private readonly context: ServerContext) {}
 
-  submit(householdId: string, submission: OpsSubmission): Promise<SubmissionOutcome> {
+  /** Commits a heavy submission in parts. The ledger makes a retry safe if only the first parts were committed. */
+  async submit(householdId: string, { tokenHash, entries }: OpsSubmission): Promise<SubmissionOutcome> {
+    const remainingEntries = [...entries];
+    const results: OpResult[] = [];
+    do {
+      const outcome = await this.enqueue(householdId, {
+        tokenHash,
+        entries: takeGroup(remainingEntries, getEntryWeight),
+      });
+      if (!outcome) return null;
+      results.push(...outcome);
+    } while (remainingEntries.length > 0);
+    return results;
+  }
+
+  private enqueue(householdId: string, submission: OpsSubmission): Promise<SubmissionOutcome> {
     return new Promise((resolve, reject) => {
       const queued = { ...submission, resolve, reject };
       const queue = this.queuesByHousehold.get(householdId);
@@ -37,7 +65,10 @@ export class CommitQueue {
 
   private async drainQueue(householdId: string, queue: QueuedSubmission[]): Promise<void> {
     this.queuesByHousehold.set(householdId, queue);
-    while (queue.length > 0) await this.commitGroup(householdId, takeGroup(queue));
+    while (queue.length > 0) {
+      const group = takeGroup(queue, ({ entries }) => sumBy(entries, getEntryWeight));
+      await this.commitGroup(householdId, group);
+    }
     this.queuesByHousehold.delete(householdId);
   }
 

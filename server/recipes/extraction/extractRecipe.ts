@@ -10,7 +10,13 @@ import {
   parseStepLines,
   type IngredientLine,
 } from '../../../domain/recipes/lines';
-import { MAX_LINE_COUNT, MAX_SERVINGS, MAX_TITLE_LENGTH } from '../../../domain/recipes/limits';
+import {
+  isWithinIngredientsLength,
+  isWithinStepsLength,
+  MAX_LINE_COUNT,
+  MAX_SERVINGS,
+  MAX_TITLE_LENGTH,
+} from '../../../domain/recipes/limits';
 import { readJsonLdRecipes } from './jsonLd';
 import { fillMissingParts, mergeSources } from './mergeSources';
 import { readMicrodataRecipes } from './microdata';
@@ -36,11 +42,15 @@ interface ExtractedRecipe {
 const CHARSET_SEARCH_BYTES = 16_384;
 
 function decodePage({ body, contentType }: FetchedPage): string {
-  return decodeBuffer(Buffer.from(body.buffer, body.byteOffset, body.byteLength), {
-    transportLayerEncodingLabel: /charset=["']?([\w-]+)/i.exec(contentType)?.[1],
-    defaultEncoding: 'utf-8',
-    maxBytes: CHARSET_SEARCH_BYTES,
-  });
+  try {
+    return decodeBuffer(Buffer.from(body.buffer, body.byteOffset, body.byteLength), {
+      transportLayerEncodingLabel: /charset=["']?([\w-]+)/i.exec(contentType)?.[1],
+      defaultEncoding: 'utf-8',
+      maxBytes: CHARSET_SEARCH_BYTES,
+    });
+  } catch {
+    throw new DomainError(422, 'no_recipe', "The page's character encoding is not supported");
+  }
 }
 
 /** The first of the most complete recipes, since a page also marks up the recipes that it links to. */
@@ -72,6 +82,13 @@ export function extractRecipe(page: FetchedPage): ExtractedRecipe {
   const steps = parseStepLines(recipe.steps);
   if (Math.max(ingredients.length, steps.length) > MAX_LINE_COUNT) {
     throw new DomainError(422, 'recipe_too_long', `The recipe has more than ${MAX_LINE_COUNT} ingredients or steps`);
+  }
+  if (!isWithinIngredientsLength(ingredients) || !isWithinStepsLength(steps)) {
+    throw new DomainError(
+      422,
+      'recipe_text_too_long',
+      "The recipe's ingredients or steps are over their total length limit",
+    );
   }
   const servings = findServingCount(recipe.yieldText);
   const hasImage = recipe.imageUrl !== '' && URL.canParse(recipe.imageUrl, page.url);
