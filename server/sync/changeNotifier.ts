@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 
+import { Mutex } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -7,7 +8,8 @@ import { buildConnectionConfig } from '../database/pool';
 
 const CHANNEL = 'household_changes';
 const RECONNECT_DELAY_MS = 500;
-const BROADCAST_DELAY_MS = 5;
+// Changes within this time share one NOTIFY. Phones that wait on this server are woken at once.
+const BROADCAST_DELAY_MS = 25;
 const HEARTBEAT_INTERVAL_MS = 3000;
 const QUERY_TIMEOUT_MS = 5000;
 
@@ -15,6 +17,7 @@ const QUERY_TIMEOUT_MS = 5000;
 export class ChangeNotifier {
   private readonly emitter = new EventEmitter().setMaxListeners(0);
   private readonly unsentVersions = new Map<string, number>();
+  private readonly broadcastMutex = new Mutex();
   private client: pg.Client | undefined;
   private broadcastTimer: NodeJS.Timeout | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
@@ -95,12 +98,16 @@ export class ChangeNotifier {
     const versions = [...this.unsentVersions];
     if (versions.length === 0) return;
     this.unsentVersions.clear();
+    // A pg client takes one query at a time.
+    await this.broadcastMutex.acquire();
     try {
       const payloads = versions.map(([householdId, version]) => `${householdId}:${version}`);
       await this.client?.query('select pg_notify($1, payload) from unnest($2::text[]) payload', [CHANNEL, payloads]);
     } catch {
       // Sent again after the reconnect.
       for (const [householdId, version] of versions) this.addUnsentVersion(householdId, version);
+    } finally {
+      this.broadcastMutex.release();
     }
   }
 }

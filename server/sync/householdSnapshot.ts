@@ -3,7 +3,7 @@ import { MemoryStore } from '../../domain/sync/memoryStore';
 import type { Criteria, RowQuery, RowReader } from '../../domain/sync/rowStore';
 import type { TableName, Tables } from '../../domain/sync/tables';
 
-function getQueryKey({ table, criteria }: RowQuery): string {
+export function getQueryKey({ table, criteria }: RowQuery): string {
   return table + JSON.stringify(criteria);
 }
 

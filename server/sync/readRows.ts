@@ -1,4 +1,4 @@
-import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 
 import type { Member } from '../../domain/households/types';
 import type { OpResult } from '../../domain/sync/protocol';
@@ -7,7 +7,7 @@ import type { TableName, Tables } from '../../domain/sync/tables';
 import { getOnlyRow } from '../database/getOnlyRow';
 import type { Database } from '../database/pool';
 import { createStatementCache } from '../database/preparedStatement';
-import type { HouseholdSnapshot } from './householdSnapshot';
+import { getQueryKey, type HouseholdSnapshot } from './householdSnapshot';
 import type { TableColumns } from './tableColumns';
 
 export interface ReadRequest {
@@ -35,28 +35,37 @@ const FIXED_PARAMETER_COUNT = 4;
 const getStatement = createStatementCache();
 
 function groupQueries(queries: RowQuery[]): QueryGroup[] {
-  const queriesByKey = groupBy(queries, ({ table, criteria }) => [table, ...Object.keys(criteria)].join());
+  const queriesByKey = groupBy(uniqBy(queries, getQueryKey), ({ table, criteria }) =>
+    [table, ...Object.keys(criteria)].join(),
+  );
   const groups = Object.entries(queriesByKey).map(([key, groupedQueries]) => {
     const [table, ...fields] = key.split(',') as [TableName, ...string[]];
     const criteriaList: Record<string, unknown>[] = groupedQueries.map((query) => query.criteria);
-    return {
-      key,
-      table,
-      fields,
-      valueLists: fields.map((field) => uniq(criteriaList.map((criteria) => criteria[field]))),
-    };
+    return { key, table, fields, valueLists: fields.map((field) => criteriaList.map((criteria) => criteria[field])) };
   });
   return sortBy(groups, ['key']);
 }
 
+/** `parameters` are arrays, one for each field, that together list the criteria. */
+function buildGroupSql(columns: TableColumns, { table, fields }: QueryGroup, parameters: string[]): string {
+  const { selectList, typesByName } = columns[table];
+  const conditions = fields.map((field) => `${table}."${field}" = criteria."${field}"`);
+  // Ids are looked up across households, so that another household's id is refused rather than reused.
+  if (!fields.includes('id')) conditions.push('household_id = $1');
+  const lookup = `select ${selectList} from ${table} where ${conditions.join(' and ')}`;
+  if (fields.length === 0) return lookup;
+
+  // `offset 0` keeps this one index lookup for each criterion. As a join, or with `= any`, the planner
+  // may read all of the household's rows instead.
+  const arrays = fields.map((field, index) => `${parameters[index]}::${typesByName[field]}[]`);
+  return `select matched.* from unnest(${arrays.join(', ')}) criteria("${fields.join('", "')}"), lateral (${lookup} offset 0) matched`;
+}
+
 function buildSql(columns: TableColumns, groups: QueryGroup[]): string {
   let parameterCount = FIXED_PARAMETER_COUNT;
-  const subqueries = groups.map(({ table, fields }) => {
-    const conditions = fields.map((field) => `"${field}" = any($${++parameterCount})`);
-    // Ids are looked up across households, so that another household's id is refused rather than reused.
-    if (!fields.includes('id')) conditions.push('household_id = $1');
-    return `(select coalesce(json_agg(found), '[]')
-             from (select ${columns[table].selectList} from ${table} where ${conditions.join(' and ')}) found)`;
+  const subqueries = groups.map((group) => {
+    const parameters = group.fields.map(() => `$${++parameterCount}`);
+    return `(select coalesce(json_agg(found), '[]') from (${buildGroupSql(columns, group, parameters)}) found)`;
   });
   return `
     select
