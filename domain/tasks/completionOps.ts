@@ -5,7 +5,7 @@ import { resolveAssigneeId } from '../households/members';
 import { isAdult } from '../households/roles';
 import type { OpDraft, OpPayload } from '../sync/protocol';
 import { createBaseRow, mergeFields, overwriteFields } from '../sync/row';
-import { assertIdUnused, requireRow, type RowQuery, type RowReader } from '../sync/rowStore';
+import { assertIdUnused, createIdQueries, requireRow, type RowQuery, type RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { addMs, pickEarlier, pickLater } from '../time/timestamps';
 import { canChangeCompletion, canChangeStatus, canEditNote } from './permissions';
@@ -154,13 +154,12 @@ export function deleteCompletion(payload: OpPayload, context: OpContext): void {
     markLatestCompletion(store, reverted, store.find('task_completions', { task_id: task.id }), stamp);
 }
 
+/** Leaves out the assignee, who is usually the actor. Planning a reminder for anyone else costs a second read. */
 export function listCompletionQueries({ op, payload }: OpDraft): RowQuery[] {
-  // The assignee's row tells the server whether to plan a fallback message.
-  const membersQuery: RowQuery = { table: 'members', criteria: {} };
   const fields = op === 'insert' ? occurrenceSchema.safeParse(payload).data : undefined;
-  if (!fields) return [membersQuery];
+  if (!fields) return [];
   return [
-    membersQuery,
+    ...createIdQueries('members', [payload.completed_by]),
     { table: 'tasks', criteria: { id: fields.task_id } },
     { table: 'task_completions', criteria: { task_id: fields.task_id, is_latest: true } },
     { table: 'task_completions', criteria: buildOccurrenceCriteria(fields.task_id, fields.occurrence_due_at) },

@@ -122,6 +122,7 @@ export function deleteTask(payload: OpPayload, context: OpContext): void {
 }
 
 export function listTaskQueries({ op, payload }: OpDraft): RowQuery[] {
+  // The assignee's row also tells the server whether to plan a fallback message.
   const membersQuery: RowQuery = { table: 'members', criteria: {} };
   if (op === 'insert') return [membersQuery];
   return [membersQuery, { table: 'task_completions', criteria: buildLatestCriteria(payload.id) }];

@@ -34,7 +34,7 @@ function useSteps() {
       name: 'calendar',
       emoji: '🗓️',
       isDone: hasCalendar,
-      open: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
+      open: () => navigation.navigate('CalendarSources'),
     },
     {
       name: 'upkeep',

@@ -144,3 +144,15 @@ test('sends on the retry after the mail server fails', async ({ server, family: 
   expect(send).toHaveBeenCalledTimes(2);
   expect(listReminders(server, adult)).toHaveLength(1);
 });
+
+test('texts a member who signs in by phone, at most 20 times a day', async ({ server, family: { owner, adult } }) => {
+  const phone = '+12015550123';
+  await server.context.pool.query('update users set email = null, phone = $1 where email = $2', [phone, adult.email]);
+  await enableFallback(adult);
+  const tasks = await Promise.all(Array.from({ length: 21 }, () => insertTask(owner, adult)));
+  await Promise.all(tasks.map((task) => runJobs(server, task)));
+
+  expect(server.mailbox.listMessages(phone).map(({ text }) => text)).toEqual(
+    Array(20).fill(expect.stringContaining('Mudroom reminder: Take the bins out')),
+  );
+});
