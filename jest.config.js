@@ -17,8 +17,10 @@ module.exports = {
     displayName: platform,
     roots: ['<rootDir>/test/native'],
     setupFiles: ['<rootDir>/test/native/support/setup.js'],
-    // React Native's Jest resolver ignores package exports, which Metro follows.
-    moduleNameMapper: { '^chrono-node/(\\w+)$': 'chrono-node/dist/cjs/locales/$1' },
+    // Jest's resolver misreads the "./*/*" pattern in chrono's exports, so Node resolves these.
+    moduleNameMapper: Object.fromEntries(
+      ['chrono-node/en', 'chrono-node/fr', 'chrono-node/de'].map((name) => [`^${name}$`, require.resolve(name)]),
+    ),
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

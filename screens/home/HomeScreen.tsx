@@ -17,8 +17,8 @@ export default function HomeScreen() {
         <HomeHero />
         <ReminderQuestionCard />
         <MyDay />
-        <UpcomingEvents />
         <FirstSteps />
+        <UpcomingEvents />
         <ShoppingSummary />
       </ScrollBody>
     </Screen>
