@@ -96,10 +96,13 @@ export function splitLog(log: LogEntry[]): LogEntry[][] {
 
 /** Restates a log as adds made no earlier than `stamp`, so that its edits cover none of another item's adds. */
 export function restateLog(log: LogEntry[], stamp: string): LogEntry[] {
-  const adds = listCountedEntries(log).map((entry): LogEntry => ({
-    ...entry,
+  const [firstAdd] = listActiveAdds(log);
+  const adds = listCountedEntries(log).map(({ kind, id, at, quantity }): LogEntry => ({
     kind: 'add',
-    at: pickLater(entry.at, stamp),
+    // An edit stands in for the first of the adds that it replaced.
+    id: kind === 'edit' && firstAdd ? firstAdd.id : id,
+    at: pickLater(at, stamp),
+    quantity,
   }));
   return [...adds, ...log.filter(isClosingEntry)];
 }

@@ -1,11 +1,12 @@
-import { sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { pick, range, sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { buildItem, buildItemDelete, buildItemUpdate, buildTick, createMemoryList } from '../../test/support/shopping';
+import { listAdds } from './itemLog';
 import { buildItemDeletion } from './itemUndo';
 
-const RUN_OPTIONS = { seed: 20270301, numRuns: Number(process.env.RUNS ?? 300) };
+const RUN_OPTIONS = { seed: 20270301, numRuns: 300 };
 
 function createStepsArbitrary(kinds, names) {
   const step = fc.record({
@@ -121,6 +122,44 @@ test('Undo of any action restores the list as it was', () => {
 
       expect(list.describe()).toEqual(listBefore);
       list.apply(buildAction());
+    });
+  });
+  fc.assert(property, RUN_OPTIONS);
+});
+
+test('any mix of payloads and stamps leaves each add in one item at most, and each name open once at most', () => {
+  const adds = range(5).map((index) => buildItem(index % 3 ? 'milk' : 'eggs', `${2 ** index}`));
+  const addId = fc.constantFrom(...adds.map(({ payload }) => payload.id));
+  const payload = fc.record({
+    id: addId,
+    name: fc.constantFrom('milk', 'eggs'),
+    quantity: fc.constantFrom(null, '7'),
+    done: fc.boolean(),
+    deleted_at: fc.constant(null),
+    add_ids: fc.array(addId, { maxLength: 2 }),
+    reverts_add: fc.boolean(),
+    reverts_at: fc.constantFrom('2021-01-01T00:03:00.000Z', '2022-01-01T00:00:00.000Z'),
+  });
+  const step = fc.record({
+    op: fc.constantFrom('update', 'update', 'update', 'delete'),
+    payload,
+    fields: fc.subarray(['name', 'quantity', 'done', 'done', 'deleted_at', 'add_ids', 'reverts_add', 'reverts_at'], {
+      maxLength: 3,
+    }),
+    minute: fc.nat(6),
+  });
+  const property = fc.property(fc.array(step, { minLength: 10, maxLength: 30 }), (steps) => {
+    const list = createMemoryList();
+    steps.forEach(({ op, payload: { id, ...values }, fields, minute }, index) => {
+      const change = { table: 'shopping_items', op, payload: { id, ...pick(values, fields) } };
+      list.apply(
+        list.store.get('shopping_items', id) ? change : adds.find((add) => add.payload.id === id),
+        minute + Math.floor(index / 3),
+      );
+      const addIds = list.listItems().flatMap(({ log }) => listAdds(log).map((add) => add.id));
+      const openNames = list.listItems().flatMap(({ name, done }) => (done ? [] : [name]));
+
+      expect([addIds, openNames]).toEqual([uniq(addIds), uniq(openNames)]);
     });
   });
   fc.assert(property, RUN_OPTIONS);

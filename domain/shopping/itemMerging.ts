@@ -1,5 +1,5 @@
 // Keeps one invariant: two items of the same name are never open at the same time, now or in the past.
-import { pick, sortBy } from 'es-toolkit';
+import { dropWhile, pick, sortBy } from 'es-toolkit';
 
 import { isLive } from '../sync/row';
 import { requireRow, type RowReader } from '../sync/rowStore';
@@ -124,7 +124,7 @@ export function unmergeItem(row: ShoppingItem, context: OpContext): boolean {
   const { store } = context;
   const survivor = resolveItem(store, row.id);
   const addIds = new Set(listAdds(restateLog(row.log, context.stamp)).map(({ id }) => id));
-  const remainingLog = removeAdds(survivor.log, addIds);
+  const remainingLog = dropWhile(removeAdds(survivor.log, addIds), ({ kind }) => kind !== 'add');
   const isIntact = [...addIds].every((id) => id !== survivor.id && findAdd(survivor.log, id));
   if (!isIntact || survivor.log.some(({ kind, id }) => kind === 'withdraw' && addIds.has(id))) return false;
 
