@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import { Mutex } from 'es-toolkit';
+import { Mutex, noop } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -17,7 +17,7 @@ const QUERY_TIMEOUT_MS = 5000;
 export class ChangeNotifier {
   private readonly emitter = new EventEmitter().setMaxListeners(0);
   private readonly unsentVersions = new Map<string, number>();
-  private readonly broadcastMutex = new Mutex();
+  private readonly queryMutex = new Mutex();
   private client: pg.Client | undefined;
   private broadcastTimer: NodeJS.Timeout | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
@@ -34,7 +34,7 @@ export class ChangeNotifier {
     this.client = client;
     // A connection that only receives would never notice that a firewall or a failover has silently dropped it.
     const heartbeatTimer = setInterval(
-      () => void client.query(`listen ${CHANNEL}`).catch(() => client.end()),
+      () => void this.runQuery(client, `listen ${CHANNEL}`).catch(noop),
       HEARTBEAT_INTERVAL_MS,
     );
     client.on('error', (error) => this.logger.warn({ err: error }, 'Change listener lost its connection'));
@@ -48,7 +48,7 @@ export class ChangeNotifier {
     });
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL}`);
+      await this.runQuery(client, `listen ${CHANNEL}`);
     } catch {
       await client.end();
       return;
@@ -84,6 +84,19 @@ export class ChangeNotifier {
     await this.client?.end();
   }
 
+  /** pg takes one query at a time on a client. A failure closes the connection, which starts a reconnect. */
+  private async runQuery(client: pg.Client | undefined, text: string, values?: unknown[]): Promise<void> {
+    await this.queryMutex.acquire();
+    try {
+      await client?.query(text, values);
+    } catch (error) {
+      void client?.end();
+      throw error;
+    } finally {
+      this.queryMutex.release();
+    }
+  }
+
   private addUnsentVersion(householdId: string, version: number): void {
     this.unsentVersions.set(householdId, Math.max(version, this.unsentVersions.get(householdId) ?? 0));
   }
@@ -98,16 +111,15 @@ export class ChangeNotifier {
     const versions = [...this.unsentVersions];
     if (versions.length === 0) return;
     this.unsentVersions.clear();
-    // A pg client takes one query at a time.
-    await this.broadcastMutex.acquire();
     try {
       const payloads = versions.map(([householdId, version]) => `${householdId}:${version}`);
-      await this.client?.query('select pg_notify($1, payload) from unnest($2::text[]) payload', [CHANNEL, payloads]);
+      await this.runQuery(this.client, 'select pg_notify($1, payload) from unnest($2::text[]) payload', [
+        CHANNEL,
+        payloads,
+      ]);
     } catch {
       // Sent again after the reconnect.
       for (const [householdId, version] of versions) this.addUnsentVersion(householdId, version);
-    } finally {
-      this.broadcastMutex.release();
     }
   }
 }
