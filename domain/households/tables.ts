@@ -1,7 +1,7 @@
 import { moveSeriesToTimeZone } from '../calendars/occurrences';
 import { assertAllowed, parseInput } from '../errors';
 import type { OpPayload } from '../sync/protocol';
-import { mergeFields } from '../sync/row';
+import { mergeOverDefaults } from '../sync/row';
 import { assertIdUnused, requireRow } from '../sync/rowStore';
 import type { OpContext, RulesByTable } from '../sync/tableRules';
 import { moveRepeatsToTimeZone } from '../tasks/schedule';
@@ -24,7 +24,7 @@ function updateHousehold(payload: OpPayload, { store, actor, stamp }: OpContext)
   assertAdult(actor, 'edit the household');
   assertFieldsAbsent(payload, ['owner_id', 'plan', 'plan_expires_at', 'former_member_ids']);
   const household = requireRow(store, 'households', payload.id);
-  const updated = mergeFields(household, parseInput(householdChangesSchema, payload), stamp);
+  const updated = mergeOverDefaults(household, parseInput(householdChangesSchema, payload), stamp);
   store.put('households', updated);
   if (updated.time_zone === household.time_zone) return;
   moveRepeatsToTimeZone(store, household.time_zone, updated.time_zone);
@@ -50,7 +50,7 @@ function updateMember(payload: OpPayload, { store, actor, stamp }: OpContext): v
   assertAllowed(canEditProfile(actor, member), 'A member may edit only their own row, or a child who has no account');
   assertFieldsAbsent(payload, ['role', 'user_id', 'household_id']);
   if (member.id !== actor.id) assertFieldsAbsent(payload, ['push_enabled', 'reminder_fallback']);
-  store.put('members', mergeFields(member, parseInput(memberChangesSchema, payload), stamp));
+  store.put('members', mergeOverDefaults(member, parseInput(memberChangesSchema, payload), stamp));
 }
 
 export const householdRules: RulesByTable<HouseholdTables> = {

@@ -3,7 +3,7 @@ import { union } from 'es-toolkit';
 import { parseInput } from '../errors';
 import { assertAdult } from '../households/roles';
 import type { OpPayload } from '../sync/protocol';
-import { createBaseRow, isLive, mergeFields } from '../sync/row';
+import { createBaseRow, isLive, mergeOverDefaults } from '../sync/row';
 import { requireRow, type RowStore } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { aisleOrderChangesSchema } from './schemas';
@@ -41,9 +41,9 @@ export function replaceAisleOrder(payload: OpPayload, { store, household, actor,
   assertAdult(actor, 'change the aisle order');
   const { aisles, renamed } = parseInput(aisleOrderChangesSchema, payload);
   const order = requireRow(store, 'aisle_orders', household.id);
-  const updated = mergeFields(order, { aisles }, stamp);
+  const updated = mergeOverDefaults(order, { aisles }, stamp);
   store.put('aisle_orders', updated);
-  if (renamed && updated !== order) moveAisleContents(store, renamed.from, renamed.to);
+  if (renamed && updated.aisles === aisles) moveAisleContents(store, renamed.from, renamed.to);
 }
 
 export function updateAisleOrder(payload: OpPayload, context: OpContext): void {

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { addMs, pickLater } from '../time/timestamps';
+import { addMs, MIN_TIMESTAMP, pickLater } from '../time/timestamps';
 
 export interface SyncedRow {
   id: string;
@@ -39,6 +39,11 @@ export function mergeFields<Row extends SyncedRow>(row: Row, changes: Partial<No
     if (changes[field] !== undefined && stamp >= getFieldStamp(row, field)) winningChanges[field] = changes[field];
   }
   return overwriteFields(row, winningChanges, stamp);
+}
+
+/** For a row that the server made. Its initial values outrank no edit, even one from a client whose clock is slow. */
+export function mergeOverDefaults<Row extends SyncedRow>(row: Row, changes: Partial<NoInfer<Row>>, stamp: string): Row {
+  return { ...mergeFields<Row>({ ...row, created_at: MIN_TIMESTAMP }, changes, stamp), created_at: row.created_at };
 }
 
 /** How long phones keep a row that no screen shows, so that Undo can restore it offline. */
