@@ -7,15 +7,15 @@ import { findInviteCodeInLink } from './invites';
 export const householdNameSchema = createLineSchema(80);
 export const displayNameSchema = createLineSchema(60);
 
-/** Also takes a pasted link, or the whole message that held it. */
+/** Also takes a pasted link, even one that a line break split, or the whole message that held it. */
 export const inviteCodeSchema = z
   .string()
-  .overwrite((text) =>
-    normalizeLine(findInviteCodeInLink(text) ?? text)
+  .overwrite((text) => {
+    const compactText = normalizeLine(findInviteCodeInLink(text) ?? text)
       .normalize('NFKC')
-      .replace(/[\s-]/g, '')
-      .toUpperCase(),
-  )
+      .replace(/[\s-]/g, '');
+    return findInviteCodeInLink(compactText) ?? compactText.toUpperCase();
+  })
   .pipe(createLineSchema(64));
 
 export const createHouseholdSchema = z.object({

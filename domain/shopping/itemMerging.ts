@@ -23,6 +23,7 @@ import type { LogEntry, ShoppingItem } from './types';
 export const MAX_MATCHABLE_ITEM_COUNT = 4;
 
 const STILL_OPEN = '9999';
+const UUID_VERSION_INDEX = 14;
 
 /** The item that `id` names: its own row, or the one that it was merged into. */
 export function resolveItem(reader: RowReader, id: string): ShoppingItem {
@@ -79,6 +80,15 @@ function findMeetingStamp(source: ShoppingItem, target: ShoppingItem): string | 
   return isTargetLater && target.relisted_at ? addMs(target.relisted_at, 1) : source.relisted_at;
 }
 
+/** Changes the UUID's version digit, because a client may give an add the same id as its op. */
+function deriveFoldedAddId(opId: string): string {
+  return (
+    opId.slice(0, UUID_VERSION_INDEX) +
+    (opId[UUID_VERSION_INDEX] === '8' ? '4' : '8') +
+    opId.slice(UUID_VERSION_INDEX + 1)
+  );
+}
+
 function mergeItems(source: ShoppingItem, target: ShoppingItem, context: OpContext): void {
   const meetingStamp = findMeetingStamp(source, target);
   context.store.put('shopping_items', {
@@ -93,7 +103,7 @@ function mergeItems(source: ShoppingItem, target: ShoppingItem, context: OpConte
   redirectAdds(source.log, target.id, context);
 
   const entries = meetingStamp ? restateLog(source.log, meetingStamp) : source.log;
-  const log = foldOldAdds(insertEntries(target.log, entries), target.id, context.opId);
+  const log = foldOldAdds(insertEntries(target.log, entries), target.id, deriveFoldedAddId(context.opId));
   const survivor = { ...target, created_at: pickEarlier(source.created_at, target.created_at) };
   const parts = saveSplitItems(survivor, splitLog(log), context);
   if (parts.length > 1) parts.forEach(({ id }) => mergeIfDuplicate(id, context));

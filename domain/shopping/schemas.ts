@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { createLineSchema, idSchema, timestampSchema } from '../input/schemas';
+import { createLineSchema, createListSchema, idSchema, timestampSchema } from '../input/schemas';
 import { foldText, normalizeLine } from '../input/text';
 import { LANGUAGES } from '../languages';
 
@@ -39,7 +39,7 @@ export const newItemSchema = z.object({
 
 export const itemDeletionSchema = z.object({
   /** The adds that the user saw. When given, exactly these are taken back, or restored. */
-  add_ids: z.array(idSchema).max(MAX_ADD_ID_COUNT).optional(),
+  add_ids: createListSchema(idSchema, MAX_ADD_ID_COUNT).optional(),
   /** For Undo: takes back the add `id` alone, even if it was the item's first, and uncounts it. */
   reverts_add: z.boolean().default(false),
 });

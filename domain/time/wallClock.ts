@@ -18,6 +18,8 @@ export function isValidTimeZone(timeZone: string): boolean {
   if (NON_IANA_ZONE_PATTERNS.some((pattern) => pattern.test(timeZone))) return false;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
+    // The server's zone rules are not Intl's, and may lack a new zone.
+    getOffsetMs(0, timeZone);
     return true;
   } catch {
     return false;

@@ -115,6 +115,10 @@ test('a word that is not understood always stays in the title', () => {
   );
 });
 
+test("a date that a repeat's time of day would take past the year 2999 stays in the title", () => {
+  expect(parse('party 31 December 2999 every evening').title).toBe('party 31 December 2999');
+});
+
 test('a date beyond the calendar stays in the title', () => {
   expect(parse('relax in 999999 years').parts).toEqual([]);
 });

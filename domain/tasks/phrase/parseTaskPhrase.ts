@@ -43,7 +43,9 @@ function findSchedule(text: string, { language, now, timeZone }: PhraseContext):
   const vocabulary = VOCABULARIES[language];
   function readDateBeside(repeat?: RepeatPhrase): SchedulePhrase {
     const date = findDatePhrase(maskSpans(text, listSpans({ repeat })), vocabulary, now, timeZone);
-    const isUsable = timestampSchema.safeParse(resolveDueAt({ date }, vocabulary, now, timeZone)).success;
+    const isUsable = [{ date }, { date, repeat }].every(
+      (phrase) => timestampSchema.safeParse(resolveDueAt(phrase, vocabulary, now, timeZone)).success,
+    );
     return { repeat, date: isUsable ? date : undefined };
   }
 
