@@ -3,6 +3,11 @@ import { createServer } from 'node:http';
 
 import { createResourceFetcher } from '../../server/fetcher/resourceFetcher';
 
+export function createSiteFetcher(host: string, port: number) {
+  // An agent's `port` overrides each request's.
+  return createResourceFetcher({ port, allowIPAddressList: [host], filter: (address) => address === host });
+}
+
 /** A web site on loopback, with the real fetcher built so that it can connect to that site and nothing else. */
 export async function startLoopbackSite({ host = '127.0.0.1', port: requestedPort = 0 } = {}) {
   const handlersByPath = new Map();
@@ -20,8 +25,7 @@ export async function startLoopbackSite({ host = '127.0.0.1', port: requestedPor
     port,
     url: `http://${host}:${port}`,
     requestedPaths,
-    // An agent's `port` overrides each request's.
-    fetchResource: createResourceFetcher({ port, allowIPAddressList: [host], filter: (address) => address === host }),
+    fetchResource: createSiteFetcher(host, port),
 
     /** Returns the URL of `path`. */
     addRoute(path, handler) {
