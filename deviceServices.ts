@@ -24,6 +24,7 @@ export function createDeviceServices(): Services {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     fetch: (url, init) => fetch(url, init),
     createId: randomUUID,
+    getDeviceTimeMs: () => Date.now(),
     storage: AsyncStorage,
     tokenStore: secureTokenStore,
     subscribeToConnectivity,

@@ -28,6 +28,8 @@ export interface Services {
   apiUrl: string;
   fetch(url: string, init: RequestInit): Promise<Response>;
   createId(): string;
+  /** The phone's clock, which may be wrong. Ops are stamped with it after the server's correction. */
+  getDeviceTimeMs(): number;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   /** Calls `listener` when a retry is worthwhile. It is a hint only. Returns a function that unsubscribes. */

@@ -22,6 +22,7 @@ export function createBrowserServices(): Services {
     apiUrl,
     fetch: fetchAndShowSignInCode,
     createId: () => crypto.randomUUID(),
+    getDeviceTimeMs: () => Date.now(),
     storage: AsyncStorage,
     tokenStore: {
       read: async () => localStorage.getItem(TOKEN_KEY),

@@ -51,14 +51,14 @@ export class HouseholdSession {
   }
 
   static async open(options: HouseholdSessionOptions): Promise<HouseholdSession> {
-    const { storage, createId, pushGateway } = options.services;
+    const { storage, createId, getDeviceTimeMs, pushGateway } = options.services;
     const keyPrefix = getHouseholdKeyPrefix(options.userId, options.householdId);
     const client = await SyncClient.open({
       ...options,
       storage,
       keyPrefix,
       createId,
-      getDeviceTimeMs: () => Date.now(),
+      getDeviceTimeMs,
     });
     pushGateway?.register(options.memberId).catch(reportError);
     return new HouseholdSession(options, client, keyPrefix);
