@@ -7,7 +7,7 @@ import { TIME_ZONES } from './support/timeZones';
 
 const DEVICE_TIME_ZONE = 'Australia/Adelaide';
 
-let nodeResults, phoneResults;
+let serverResults, phoneResults;
 
 /** A process of its own, because @date-fns/tz keeps the formatters of whichever Intl it met first. */
 async function computeResults(preloadPaths) {
@@ -21,14 +21,14 @@ async function computeResults(preloadPaths) {
 }
 
 beforeAll(async () => {
-  [nodeResults, phoneResults] = await Promise.all([
-    computeResults([]),
+  [serverResults, phoneResults] = await Promise.all([
+    computeResults(['./test/hermes/support/installServerRules.ts']),
     computeResults(['./test/hermes/support/removeMissingBuiltIns.js', './lib/device/intlPolyfills.ts']),
   ]);
 }, 300_000);
 
 test('only the phone side runs on the polyfill', () => {
-  expect([nodeResults.isPolyfilled, phoneResults.isPolyfilled]).toEqual([false, true]);
+  expect([serverResults.isPolyfilled, phoneResults.isPolyfilled]).toEqual([false, true]);
 });
 
 test("the polyfill's default time zone is the device's", () => {
@@ -40,9 +40,9 @@ test('plural rules work where the engine has none', () => {
 });
 
 test('phone and server accept IANA zone names and no others', () => {
-  expect([phoneResults.validNames, nodeResults.validNames]).toEqual([TIME_ZONES, TIME_ZONES]);
+  expect([phoneResults.validNames, serverResults.validNames]).toEqual([TIME_ZONES, TIME_ZONES]);
 });
 
 test.each(TIME_ZONES)('recurrence and DST arithmetic in %s match on phone and server', (timeZone) => {
-  expect(phoneResults.zones[timeZone]).toEqual(nodeResults.zones[timeZone]);
+  expect(phoneResults.zones[timeZone]).toEqual(serverResults.zones[timeZone]);
 });

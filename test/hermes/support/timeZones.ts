@@ -10,6 +10,10 @@ export const TIME_ZONES = [
   'Asia/Tokyo',
   'Australia/Sydney',
   'Pacific/Auckland',
+  // Rules that are newer than Node 20's own
+  'America/Vancouver',
+  'America/Winnipeg',
+  'Africa/Casablanca',
   // Old and new names of one zone
   'Asia/Calcutta',
   'Asia/Kolkata',

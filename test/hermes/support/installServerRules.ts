@@ -1,0 +1,3 @@
+import { installTimeZoneRules } from '../../../server/timeZoneRules';
+
+installTimeZoneRules();
