@@ -10,7 +10,7 @@ import type { GoogleAccount } from '../domain/calendars/types';
 import { DomainError } from '../domain/errors';
 
 /** Covers the server's own limits for fetching and parsing a feed. */
-const ADD_FEED_TIMEOUT_MS = 25_000;
+const ADD_FEED_TIMEOUT_MS = 35_000;
 
 const consentSchema = z.object({ url: z.url() });
 

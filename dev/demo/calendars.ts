@@ -67,5 +67,5 @@ export async function seedDemoCalendars(family: DemoFamily): Promise<void> {
 /** Needs the dev server, which answers the school's link. */
 export async function seedDemoSchoolFeed({ owner, child }: DemoFamily): Promise<void> {
   const body = { url: SCHOOL_FEED_URL, shared: true, member_ids: [child.memberId], color: '#a16207' };
-  await owner.api.request('POST', '/calendar-feeds', { body });
+  await owner.api.request('POST', '/calendar-feeds', { body, timeoutMs: 35_000 });
 }

@@ -23,7 +23,7 @@ const setShared = (user, id, isShared) => user.applyOps([buildSourceUpdate(id, {
 
 function addFeed(user, fields = {}) {
   const body = { url: site.url + FEED_PATH, shared: true, ...fields };
-  return user.api.request('POST', '/calendar-feeds', { body });
+  return user.api.request('POST', '/calendar-feeds', { body, timeoutMs: 35_000 });
 }
 
 beforeEach(({ server }) => {

@@ -9,6 +9,8 @@ import type { parseCalendar, ParsedCalendar } from '../ics/parseCalendar';
 const parseCalendarInWorker = createWorkerFunction<typeof parseCalendar>({
   modulePath: path.join(__dirname, '../ics/parseCalendar.ts'),
   exportName: 'parseCalendar',
+  // Rules have iteration limits of their own. This allows for a 5 MB feed on a cold thread of a busy server.
+  timeoutMs: 20_000,
 });
 
 export async function readFeed(
