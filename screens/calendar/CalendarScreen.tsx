@@ -32,6 +32,7 @@ import { PeopleFilter } from './PeopleFilter';
 import { PeriodBar } from './PeriodBar';
 import { SourcesButton } from './SourcesButton';
 import { TimelineView } from './TimelineView';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const SWIPE_DISTANCE = 30;
 
@@ -41,6 +42,7 @@ export default function CalendarScreen() {
   const canEdit = isAdult(useCurrentMember());
   const rows = useCalendarRows();
   const now = useNow();
+  const isShortWindow = useIsShortWindow();
   const [view, setView] = useState<CalendarView>('month');
   // Null follows today, so that an app left open overnight does not show yesterday.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
@@ -68,7 +70,7 @@ export default function CalendarScreen() {
     onCreate: canEdit ? openNewEvent : undefined,
     onSelectDate(date: string) {
       selectDate(date);
-      if (view === 'week') setView('day');
+      if (view === 'week' || isShortWindow) setView('day');
     },
   };
   const swipe = Gesture.Pan()

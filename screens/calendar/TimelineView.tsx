@@ -2,7 +2,7 @@ import { minutesInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { Animated, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { MIN_TOUCH_SIZE, spacing, type Colors } from '../../constants/theme';
@@ -13,6 +13,7 @@ import { getMinuteOfDay } from '../../lib/calendars/timelineLayout';
 import { AllDayRow } from './AllDayRow';
 import { DateGrid } from './DateGrid';
 import { DayColumn } from './DayColumn';
+import { useIsShortWindow } from './useIsShortWindow';
 import { MAX_GRID_FONT_SCALE, type CalendarViewProps } from './viewProps';
 
 const HOURS = range(24);
@@ -22,7 +23,6 @@ const GUTTER_WIDTH = 44;
 const HOUR_HEIGHTS = { day: 2 * MIN_TOUCH_SIZE, week: MIN_TOUCH_SIZE };
 /** How many whole hours before the current one a view opens at. */
 const PAST_HOUR_COUNTS = { day: 0, week: 1 };
-const MIN_WINDOW_HEIGHT_FOR_STRIP = 700;
 
 /** The hours of one day or of a week. */
 export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view: 'day' | 'week' }) {
@@ -31,7 +31,7 @@ export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view:
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const [scrollOffset] = useState(() => new Animated.Value(0));
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const dates = view === 'day' ? [selectedDate] : viewProps.dates;
   const hourHeight = HOUR_HEIGHTS[view];
 
@@ -45,7 +45,7 @@ export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view:
   return (
     <View style={styles.timeline}>
       <View style={styles.header}>
-        {view === 'day' && windowHeight >= MIN_WINDOW_HEIGHT_FOR_STRIP && <DateGrid {...viewProps} showsMarks />}
+        {view === 'day' && !isShortWindow && <DateGrid {...viewProps} showsMarks />}
         <View style={styles.besideGutter}>
           {view === 'week' && <DateGrid {...viewProps} selectedDate={undefined} />}
           <AllDayRow dates={dates} entries={entries} now={now} />

@@ -1,6 +1,7 @@
 import { getInstantInZone, getUtcDate } from '../../domain/calendars/dates';
 import { overlapsWindow, padWindow } from '../../domain/calendars/timeWindow';
 import { parseCalendar } from '../../server/calendars/ics/parseCalendar';
+import { installTimeZoneRules } from '../../server/timeZoneRules';
 
 interface IcsInput {
   text: string;
@@ -9,6 +10,8 @@ interface IcsInput {
   /** The viewer's zone, for floating times and for the edges of all-day events. */
   zone: string;
 }
+
+installTimeZoneRules();
 
 /** Gives titles as they are parsed. Storing a calendar also shortens them and withholds those of private events. */
 export function predictAnswer({ text, from, to, zone }: IcsInput) {

@@ -131,6 +131,13 @@ test('a long press on the timeline starts an event at that hour', async ({ famil
   await expect(phone.page.getByLabel('Start time')).toHaveValue('10:00');
 });
 
+test('on a short phone, tapping a date in the month opens that day', async ({ family, openPhone }) => {
+  const phone = await openCalendar(openPhone, family.owner, { viewport: { width: 320, height: 568 } });
+  await phone.getButton(/^Tuesday, March 9/).click();
+
+  await expect(phone.page.getByRole('heading', { name: 'Tue, Mar 9' })).toBeVisible();
+});
+
 test('Home shows the next three events', async ({ family, openPhone }) => {
   await family.owner.applyOps([buildEventToday({ recurrence_rule: 'FREQ=DAILY' })]);
   const phone = await openPhone({ user: family.child, time: NOW });

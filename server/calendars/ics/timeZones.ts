@@ -14,7 +14,7 @@ export const UTC_ZONE: Zone = (wallMs) => wallMs;
 
 const TIME_ZONE_LINE = /^(BEGIN|END|TZID|DTSTART|TZOFFSETFROM|TZOFFSETTO|RRULE|RDATE)[;:]/i;
 /** Intl accepts these, but reads BST as Bangladesh and EST as a zone without summer time. */
-const AMBIGUOUS_ABBREVIATION = /^[A-Z]ST$/i;
+const AMBIGUOUS_ABBREVIATION = /^(?!UTC|GMT|[CEMW]ET)[A-Z]{3}$/i;
 
 const IANA_NAMES_BY_WINDOWS_NAME = new Map<string, string>(
   WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === '001').map(({ windowsName, iana }) => [
