@@ -1,11 +1,13 @@
 import type { InitOptions } from 'i18next';
 
+import { de } from './de';
 import { en } from './en';
+import { fr } from './fr';
 
 export const i18nOptions: InitOptions = {
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, fr: { translation: fr }, de: { translation: de } },
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would only corrupt them.
   interpolation: { escapeValue: false },
