@@ -6,9 +6,11 @@ const { installTimeZoneRules } = require('../timeZoneRules');
 
 installTimeZoneRules();
 
-module.exports = async function runTask({ modulePath, exportName, input }) {
+module.exports = async function runTask({ modulePath, exportName, input, startPort }) {
+  const run = require(modulePath)[exportName];
+  startPort.postMessage('started');
   try {
-    return { output: await require(modulePath)[exportName](input) };
+    return { output: await run(input) };
   } catch (error) {
     if (!(error instanceof DomainError)) throw error;
     // An error that crosses threads loses its class and its own properties.

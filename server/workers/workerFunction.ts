@@ -1,6 +1,7 @@
 import path from 'node:path';
+import { MessageChannel } from 'node:worker_threads';
 
-import { once, Semaphore } from 'es-toolkit';
+import { once } from 'es-toolkit';
 
 import { DomainError, type ErrorDetails } from '../../domain/errors';
 import { loadPackage } from '../loadPackage';
@@ -14,7 +15,7 @@ interface WorkerTask {
   /** The absolute path of a TypeScript module. */
   modulePath: string;
   exportName: string;
-  /** Includes starting the thread and loading the module, but not waiting for a free thread. */
+  /** Counts from when the thread has loaded the module, so that a busy server does not blame the document. */
   timeoutMs?: number;
 }
 
@@ -34,22 +35,26 @@ const getPool = once(() => {
   return pool.on('error', () => {});
 });
 
-// Tasks wait here rather than in the pool's queue, so that a slow task does not use up the next one's timeout.
-const freeThreads = new Semaphore(MAX_THREAD_COUNT);
-
 async function runTask<Output>({ timeoutMs = DEFAULT_TIMEOUT_MS, ...task }: WorkerTask, input: unknown) {
   const pool = getPool();
-  await freeThreads.acquire();
-  const signal = AbortSignal.timeout(timeoutMs);
+  const controller = new AbortController();
+  const { signal } = controller;
+  const { port1: startListener, port2: startPort } = new MessageChannel();
+  let timer: NodeJS.Timeout | undefined;
+  startListener.once('message', () => (timer = setTimeout(() => controller.abort(), timeoutMs)));
   try {
-    return (await pool.run({ ...task, input }, { signal })) as WorkerReply<Output>;
+    return (await pool.run(
+      { ...task, input, startPort },
+      { signal, transferList: [startPort] },
+    )) as WorkerReply<Output>;
   } catch (error) {
     const isOutOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
     if (!signal.aborted && !isOutOfMemory) throw error;
     const limit = isOutOfMemory ? `${RESOURCE_LIMITS.maxOldGenerationSizeMb} MB` : `${timeoutMs} ms`;
     throw new DomainError(422, 'document_too_complex', `Reading the document takes more than ${limit}`);
   } finally {
-    freeThreads.release();
+    clearTimeout(timer);
+    startListener.close();
   }
 }
 
