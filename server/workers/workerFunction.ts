@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { MessageChannel } from 'node:worker_threads';
 
-import { once } from 'es-toolkit';
+import { once, Semaphore } from 'es-toolkit';
 
 import { DomainError, type ErrorDetails } from '../../domain/errors';
 import { loadPackage } from '../loadPackage';
@@ -35,8 +35,12 @@ const getPool = once(() => {
   return pool.on('error', () => {});
 });
 
+// Tasks wait here, because the pool starts no new thread for its own queue after it has ended a runaway one.
+const freeThreads = new Semaphore(MAX_THREAD_COUNT);
+
 async function runTask<Output>({ timeoutMs = DEFAULT_TIMEOUT_MS, ...task }: WorkerTask, input: unknown) {
   const pool = getPool();
+  await freeThreads.acquire();
   const controller = new AbortController();
   const { signal } = controller;
   const { port1: startListener, port2: startPort } = new MessageChannel();
@@ -55,6 +59,7 @@ async function runTask<Output>({ timeoutMs = DEFAULT_TIMEOUT_MS, ...task }: Work
   } finally {
     clearTimeout(timer);
     startListener.close();
+    freeThreads.release();
   }
 }
 
