@@ -10,9 +10,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { lightColors } from './constants/theme';
 import { ServicesContext } from './contexts/ServicesContext';
-import { ThemeProvider } from './contexts/ThemeContext';
 import { reportError } from './lib/reportError';
 import type { Services } from './lib/services';
+import { PreferencesGate } from './navigation/PreferencesGate';
 import { SessionGate } from './navigation/SessionGate';
 import { ProblemScreen } from './screens/frame/ProblemScreen';
 
@@ -26,14 +26,14 @@ export default function App({ services }: { services: Services }) {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemeProvider>
-            <ServicesContext value={services}>
+          <ServicesContext value={services}>
+            <PreferencesGate>
               <StatusBar style="light" />
               <ErrorBoundary FallbackComponent={AppCrash} onError={reportError}>
                 <SessionGate />
               </ErrorBoundary>
-            </ServicesContext>
-          </ThemeProvider>
+            </PreferencesGate>
+          </ServicesContext>
         </SafeAreaProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissionTexts from './locales/permissions.json';
+
 const APP_ID = 'app.mudroom.household';
 const BRAND_COLOR = '#7c3aed';
 const ADAPTIVE_ICON = './assets/adaptive-icon.png';
@@ -8,6 +10,21 @@ const ADAPTIVE_ICON = './assets/adaptive-icon.png';
 function listGoogleSignInPlugins(): NonNullable<ExpoConfig['plugins']> {
   const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
   return iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : [];
+}
+
+function buildIosLocales(): ExpoConfig['locales'] {
+  return Object.fromEntries(
+    Object.entries(permissionTexts).map(([language, { camera, calendar }]) => [
+      language,
+      {
+        ios: {
+          NSCameraUsageDescription: camera,
+          NSCalendarsUsageDescription: calendar,
+          NSCalendarsFullAccessUsageDescription: calendar,
+        },
+      },
+    ]),
+  );
 }
 
 const config: ExpoConfig = {
@@ -19,7 +36,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  locales: buildIosLocales(),
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: ADAPTIVE_ICON, monochromeImage: ADAPTIVE_ICON, backgroundColor: BRAND_COLOR },
@@ -42,13 +60,14 @@ const config: ExpoConfig = {
     './plugins/withExactAlarms',
     './plugins/withoutTelemetryUpload',
     'expo-background-task',
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 144, backgroundColor: BRAND_COLOR }],
     [
       'expo-camera',
       {
-        cameraPermission: 'Mudroom uses the camera to scan the barcodes of your loyalty cards.',
+        cameraPermission: permissionTexts.en.camera,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -56,7 +75,7 @@ const config: ExpoConfig = {
     [
       'expo-calendar',
       {
-        calendarPermission: 'Mudroom shows the calendars that you choose to share with your household.',
+        calendarPermission: permissionTexts.en.calendar,
         remindersPermission: false,
       },
     ],

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import { NativeBarcodeScanner } from './components/NativeBarcodeScanner';
 import { NativeDateTimeInput } from './components/NativeDateTimeInput';
@@ -12,6 +12,7 @@ import { subscribeToConnectivity } from './lib/device/connectivity';
 import { openConsentPage } from './lib/device/consentBrowser';
 import { downloadFile } from './lib/device/fileDownloader';
 import { createGoogleAccountPicker } from './lib/device/googleSignIn';
+import { getDeviceLocale } from './lib/device/locale';
 import { deviceNotifications } from './lib/device/notifications';
 import { secureTokenStore } from './lib/device/tokenStore';
 import type { Services } from './lib/services';
@@ -38,6 +39,8 @@ export function createDeviceServices(): Services {
     openConsentPage,
     shareText: async (message) => void (await Share.share({ message })),
     openSystemSettings: openSettings,
+    getDeviceLocale,
+    setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     camera: deviceCamera,
     brightness: createDeviceBrightness(),
     BarcodeScanner: NativeBarcodeScanner,

@@ -2,14 +2,17 @@ import { createContext, useContext, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from '../constants/theme';
+import type { Preferences } from '../lib/preferences';
 
 const LIGHT_THEME = { colors: lightColors, isDark: false };
 const DARK_THEME = { colors: darkColors, isDark: true };
 
 const ThemeContext = createContext(LIGHT_THEME);
 
-export function ThemeProvider({ children }: PropsWithChildren) {
-  return <ThemeContext value={useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME}>{children}</ThemeContext>;
+export function ThemeProvider({ appearance, children }: PropsWithChildren<Pick<Preferences, 'appearance'>>) {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>{children}</ThemeContext>;
 }
 
 export function useTheme() {

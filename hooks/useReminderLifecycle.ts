@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useHouseholdSession } from '../contexts/HouseholdContext';
@@ -12,6 +13,7 @@ import { useStoredValue } from './useStoredValue';
 
 /** Tops up reminders on launch and on return, online or not, and keeps `push_enabled` true to the system's permission. */
 export function useReminderLifecycle(): void {
+  const { t } = useTranslation();
   const session = useHouseholdSession();
   const { id: memberId, push_enabled: isPushEnabled } = useCurrentMember();
   const { permission, requestPermission, saveSettings } = useReminderSettings();
@@ -24,7 +26,8 @@ export function useReminderLifecycle(): void {
   );
   const refreshReminders = useCallback(() => void session.refreshReminders(), [session]);
 
-  useEffect(refreshReminders, [refreshReminders, permission]);
+  // `t` changes with the language and the clock format, and scheduled text must follow both.
+  useEffect(refreshReminders, [refreshReminders, permission, t]);
   useOnForeground(refreshReminders);
 
   // Someone who ignores the question on Home is asked as soon as there is something to ring for.

@@ -11,7 +11,7 @@ import type { CompletionDetails, TaskFields } from '../domain/tasks/schemas';
 import type { Task, TaskCompletion } from '../domain/tasks/types';
 import { addMs } from '../domain/time/timestamps';
 import { playTapHaptic } from '../lib/device/haptics';
-import { formatDayAndTime } from '../lib/format/dates';
+import { formatDayAndTimeInSentence } from '../lib/format/dates';
 import { useCommit } from './useCommit';
 
 /** Each action resolves true once it is stored, and offers Undo. */
@@ -78,7 +78,7 @@ export function useTaskActions() {
       snoozeTask(task: Task, until: string | null) {
         playTapHaptic();
         const message = until
-          ? t('tasks.snoozedUntil', { when: formatDayAndTime(until, new Date()) })
+          ? t('tasks.snoozedUntil', { when: formatDayAndTimeInSentence(until, new Date()) })
           : t('tasks.toast.reopened');
         return commit([buildSnoozeDraft(task, until)], message);
       },

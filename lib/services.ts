@@ -4,6 +4,8 @@ import type { Billing } from './billing';
 import type { DeviceCalendars } from './calendars/deviceCalendars';
 import type { BarcodeScannerProps, Camera, ScreenBrightness } from './cards/devices';
 import type { FileDownloader } from './fileDownloader';
+import type { DeviceLocale } from './format/applyLocale';
+import type { Preferences } from './preferences';
 import type { Notifications } from './reminders/notifications';
 import type { PushGateway } from './reminders/pushGateway';
 import type { GoogleAccountPicker } from './session/googleAccountPicker';
@@ -46,6 +48,9 @@ export interface Services {
   openConsentPage(url: string, returnUrl: string): Promise<string | null>;
   shareText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  getDeviceLocale(): DeviceLocale;
+  /** Themes what the system draws inside the app, such as pickers and the iOS keyboard. */
+  setAppearance(appearance: Preferences['appearance']): void;
   camera: Camera;
   brightness: ScreenBrightness;
   BarcodeScanner: ComponentType<BarcodeScannerProps>;

@@ -23,6 +23,8 @@ import InviteScreen from '../screens/members/InviteScreen';
 import MemberDetailsScreen from '../screens/members/MemberDetailsScreen';
 import MemberEditorScreen from '../screens/members/MemberEditorScreen';
 import MembersScreen from '../screens/members/MembersScreen';
+import AppearanceScreen from '../screens/more/AppearanceScreen';
+import LanguageScreen from '../screens/more/LanguageScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import InboxScreen from '../screens/notifications/InboxScreen';
 import NotificationSettingsScreen from '../screens/notifications/NotificationSettingsScreen';
@@ -99,6 +101,7 @@ export const rootStack = createStackNavigator({
       screens: {
         AisleEditor: AisleEditorScreen,
         AddCalendarLink: AddCalendarLinkScreen,
+        Appearance: AppearanceScreen,
         CalendarOptions: CalendarOptionsScreen,
         CardEditor: CardEditorScreen,
         EventDetail: EventDetailScreen,
@@ -111,6 +114,7 @@ export const rootStack = createStackNavigator({
         HouseholdSettings: HouseholdSettingsScreen,
         Invite: InviteScreen,
         ItemEditor: ItemEditorScreen,
+        Language: LanguageScreen,
         MemberDetails: MemberDetailsScreen,
         MemberEditor: MemberEditorScreen,
         NewRecipe: NewRecipeScreen,

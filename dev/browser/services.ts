@@ -8,6 +8,7 @@ import { browserCalendars } from './calendars';
 import { createBrowserConsentPage } from './consentBrowser';
 import { downloadFileInBrowser } from './fileDownloader';
 import { createBrowserGoogleAccountPicker } from './googleAccountPicker';
+import { getBrowserLocale } from './locale';
 import { createBrowserNotifications } from './notifications';
 import { createBrowserPermission } from './permission';
 import { fetchAndShowSignInCode } from './signInCodeBanner';
@@ -42,6 +43,10 @@ export function createBrowserServices(): Services {
     shareText: async (text) => showSystemBanner('Share sheet', 'Shared', text),
     openSystemSettings: async () =>
       showSystemBanner('System settings', 'Settings', "A phone would now open Mudroom's settings."),
+    getDeviceLocale: getBrowserLocale,
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
     camera: createBrowserPermission('camera'),
     brightness: createBrowserBrightness(),
     BarcodeScanner: BrowserBarcodeScanner,

@@ -1,15 +1,18 @@
 import { parseISO } from 'date-fns/parseISO';
+import { upperFirst } from 'es-toolkit';
 import { t } from 'i18next';
 
 import type { CalendarSource, EventTimes } from '../../domain/calendars/types';
 import {
   formatDay,
   formatDayAndTime,
+  formatDayAndTimeInSentence,
   formatHomeTime,
   formatTime,
   formatWithPattern,
   getDatePreferences,
 } from '../format/dates';
+import { formatList } from '../format/lists';
 import type { DisplayEntry } from './displayEntries';
 import { getDateSpan, getVisibleSpan, type CalendarView } from './localDates';
 
@@ -24,12 +27,12 @@ export function formatHour(hour: number): string {
 
 export function formatPeriod(date: string, view: CalendarView, today: string): string {
   const isThisYear = date.startsWith(today.slice(0, 4));
-  if (view === 'month') return formatDate(date, t('calendar.formats.month'));
+  if (view === 'month') return upperFirst(formatDate(date, t('calendar.formats.month')));
   if (view === 'day') return formatDate(date, t(isThisYear ? 'common.formats.day' : 'common.formats.dayWithYear'));
   const { firstDate, lastDate } = getVisibleSpan(date, view);
   return t('calendar.range', {
-    start: formatDate(firstDate, t('calendar.formats.shortDay')),
-    end: formatDate(lastDate, t(isThisYear ? 'calendar.formats.shortDay' : 'common.formats.dayWithYear')),
+    start: formatDate(firstDate, t('common.formats.shortDay')),
+    end: formatDate(lastDate, t(isThisYear ? 'common.formats.shortDay' : 'common.formats.dayWithYear')),
   });
 }
 
@@ -66,7 +69,7 @@ export function describeHomeTime(times: EventTimes, homeTimeZone: string): strin
 
 export function describeLastSync({ last_synced_at: syncedAt }: CalendarSource, now: string): string {
   if (syncedAt === null) return t('calendar.sources.neverSynced');
-  return t('calendar.sources.lastSynced', { when: formatDayAndTime(syncedAt, now) });
+  return t('calendar.sources.lastSynced', { when: formatDayAndTimeInSentence(syncedAt, now) });
 }
 
 export function formatEntryTitle({ event }: DisplayEntry): string {
@@ -74,7 +77,7 @@ export function formatEntryTitle({ event }: DisplayEntry): string {
 }
 
 export function formatPeople(members: DisplayEntry['members']): string {
-  return members.map((member) => member.display_name).join(', ') || t('calendar.everyone');
+  return formatList(members.map((member) => member.display_name)) || t('calendar.everyone');
 }
 
 export function formatEntryCaption(entry: DisplayEntry, date: string): string {

@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
+import { getPreferenceStore } from '../preferences';
 import { reportError } from '../reportError';
 import type { Services } from '../services';
 import { getSessionManager } from '../session/sessionManager';
@@ -12,6 +13,7 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 export function registerBackgroundSync(services: Services): void {
   TaskManager.defineTask(TASK_NAME, async () => {
     try {
+      await getPreferenceStore(services).refresh();
       const sessionManager = getSessionManager(services);
       await sessionManager.restore();
       await sessionManager.getSignedInState()?.household?.syncOnce();

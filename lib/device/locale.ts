@@ -1,7 +1,7 @@
 import type { Day } from 'date-fns';
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { DatePreferences } from '../format/dates';
+import type { DeviceLocale } from '../format/applyLocale';
 
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
@@ -11,8 +11,12 @@ export function getDeviceRegionCode(): string | null {
   return getLocales()[0].regionCode;
 }
 
-export function getDeviceDatePreferences(): DatePreferences {
+export function getDeviceLocale(): DeviceLocale {
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
-  // expo-localization numbers Sunday as 1.
-  return { uses24HourClock: uses24hourClock ?? false, weekStartsOn: ((firstWeekday ?? 1) - 1) as Day };
+  return {
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
+    regionCode: getDeviceRegionCode(),
+    // expo-localization numbers Sunday as 1.
+    datePreferences: { uses24HourClock: uses24hourClock ?? false, weekStartsOn: ((firstWeekday ?? 1) - 1) as Day },
+  };
 }

@@ -3,9 +3,11 @@ import { t } from 'i18next';
 
 import { parseRecurrenceRule, WEEKDAYS, type Weekday } from '../../domain/tasks/recurrenceRule';
 import { formatWithPattern } from './dates';
+import { formatList } from './lists';
 
 export function formatWeekday(weekday: Weekday, length: 'short' | 'long' = 'short'): string {
-  return formatWithPattern(setISODay(new Date(), WEEKDAYS.indexOf(weekday) + 1), length === 'short' ? 'ccc' : 'cccc');
+  const pattern = t(length === 'short' ? 'common.formats.weekday' : 'common.formats.longWeekday');
+  return formatWithPattern(setISODay(new Date(), WEEKDAYS.indexOf(weekday) + 1), pattern);
 }
 
 /** "Every 2 weeks on Mon, Thu". Null when there is no rule. */
@@ -14,5 +16,8 @@ export function describeRecurrence(ruleText: string | null): string | null {
   if (!rule) return null;
   const period = t(`common.repeat.every.${rule.frequency}`, { count: rule.interval });
   if (rule.weekdays.length === 0) return period;
-  return t('common.repeat.onDays', { period, days: rule.weekdays.map((weekday) => formatWeekday(weekday)).join(', ') });
+  return t('common.repeat.onDays', {
+    period,
+    days: formatList(rule.weekdays.map((weekday) => formatWeekday(weekday))),
+  });
 }

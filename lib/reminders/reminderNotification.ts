@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Reminder } from '../../domain/reminders/planReminders';
 import type { InboxNotice } from '../../domain/reminders/types';
 import { pickLater } from '../../domain/time/timestamps';
-import { formatDayAndTime } from '../format/dates';
+import { formatDayAndTimeInSentence } from '../format/dates';
 import type { LocalNotification } from './notifications';
 
 /** `ReminderScheduler` cancels any notification with this prefix that is not in its plan. */
@@ -15,7 +15,10 @@ export function buildReminderNotification({ task, remindAt, dueAt }: Reminder, n
   return {
     id: `${REMINDER_ID_PREFIX}${task.id}/${remindAt}`,
     title: task.title,
-    body: dueAt === null ? t('reminders.snoozeEnded') : t('reminders.due', { when: formatDayAndTime(dueAt, readAt) }),
+    body:
+      dueAt === null
+        ? t('reminders.snoozeEnded')
+        : t('reminders.due', { when: formatDayAndTimeInSentence(dueAt, readAt) }),
     at: remindAt,
     occurrence: { taskId: task.id, dueAt },
   };

@@ -98,7 +98,7 @@ export function DateGrid({ dates, selectedDate, entries, now, onSelectDate, show
             maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             style={layout.fill}
           >
-            {formatDate(date, t('calendar.formats.weekday'))}
+            {formatDate(date, t('common.formats.weekday'))}
           </AppText>
         ))}
       </View>

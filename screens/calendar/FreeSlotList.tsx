@@ -14,6 +14,7 @@ import { getSyncWindow } from '../../domain/calendars/timeWindow';
 import { useCalendarRows } from '../../hooks/useCalendarRows';
 import { describeHomeTime, formatPeople, formatTimeRange } from '../../lib/calendars/formatEvents';
 import { formatDay, formatTime } from '../../lib/format/dates';
+import { formatList } from '../../lib/format/lists';
 
 export function FreeSlotList({ search, now }: { search: SlotSearch; now: string }) {
   const navigation = useNavigation();
@@ -41,7 +42,7 @@ export function FreeSlotList({ search, now }: { search: SlotSearch; now: string 
       {staleNames.length > 0 && (
         <Notice
           tone="warning"
-          message={t('calendar.findTime.stale', { count: staleNames.length, names: staleNames.join(', ') })}
+          message={t('calendar.findTime.stale', { count: staleNames.length, names: formatList(staleNames) })}
         />
       )}
       <ListGroup title={t('calendar.findTime.results')}>

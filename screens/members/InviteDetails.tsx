@@ -13,7 +13,7 @@ import type { Invite } from '../../domain/households/types';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useRevokeInvite } from '../../hooks/useInvites';
 import { useNow } from '../../hooks/useNow';
-import { formatDayAndTime } from '../../lib/format/dates';
+import { formatDayAndTimeInSentence } from '../../lib/format/dates';
 import { reportError } from '../../lib/reportError';
 
 export function InviteDetails({ invite }: { invite: Invite }) {
@@ -48,7 +48,7 @@ export function InviteDetails({ invite }: { invite: Invite }) {
         </AppText>
       </View>
       <AppText color="secondaryText" align="center">
-        {t('members.invite.validity', { when: formatDayAndTime(invite.expires_at, now) })}
+        {t('members.invite.validity', { when: formatDayAndTimeInSentence(invite.expires_at, now) })}
       </AppText>
       <Button icon="share-outline" label={t('members.invite.share')} onPress={shareInvite} />
       <RequestStatus request={revocation} onRetry={revokeInvite} />

@@ -16,7 +16,7 @@ import { useCurrentMember, useHousehold, useMembers } from '../../hooks/useHouse
 import { usePendingInvites } from '../../hooks/useInvites';
 import { useNow } from '../../hooks/useNow';
 import { useRow } from '../../hooks/useRows';
-import { formatDay } from '../../lib/format/dates';
+import { formatDayInSentence } from '../../lib/format/dates';
 import { describeErrorCode } from '../../lib/format/errors';
 import { Screen } from '../frame/Screen';
 import { MemberCard } from './MemberCard';
@@ -30,7 +30,7 @@ function PendingInviteRow({ invite }: { invite: Invite }) {
     <ListRow
       emoji="✉️"
       title={invite.code}
-      subtitle={t('members.inviteSummary', { invitee, day: formatDay(invite.expires_at, now) })}
+      subtitle={t('members.inviteSummary', { invitee, day: formatDayInSentence(invite.expires_at, now) })}
       onPress={() => navigate('Invite', { inviteId: invite.id })}
     />
   );

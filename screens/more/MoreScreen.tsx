@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { isAdult } from '../../domain/households/roles';
 import { useCurrentMember } from '../../hooks/useHousehold';
+import { usePreferences } from '../../hooks/usePreferences';
 import { Screen } from '../frame/Screen';
 import { SubscriptionRow } from '../plan/SubscriptionRow';
 import { SignOutRow } from './SignOutRow';
@@ -15,6 +16,7 @@ export default function MoreScreen() {
   const { t } = useTranslation();
   const isOwner = useCurrentMember().role === 'owner';
   const member = useCurrentMember();
+  const { language, appearance } = usePreferences();
   return (
     <Screen emoji="⚙️" title={t('more.title')}>
       <ScrollBody>
@@ -33,6 +35,18 @@ export default function MoreScreen() {
         </ListGroup>
         <ListGroup title={t('more.settings')}>
           <ListRow emoji="🔔" title={t('reminders.settings.title')} onPress={() => navigate('NotificationSettings')} />
+          <ListRow
+            emoji="🌐"
+            title={t('more.language.title')}
+            subtitle={t(`more.language.choices.${language}`)}
+            onPress={() => navigate('Language')}
+          />
+          <ListRow
+            emoji="🌓"
+            title={t('more.appearance.title')}
+            subtitle={t(`more.appearance.choices.${appearance}`)}
+            onPress={() => navigate('Appearance')}
+          />
         </ListGroup>
         <ListGroup title={t('more.account')}>
           {isOwner && <SubscriptionRow />}

@@ -15,6 +15,7 @@ import type { Recipe } from '../../domain/recipes/types';
 import { scaleItemLine } from '../../domain/shopping/itemLine';
 import { useRecipeActions } from '../../hooks/useRecipeActions';
 import { useRows } from '../../hooks/useRows';
+import { localizeDecimals } from '../../lib/format/shopping';
 import { IngredientRow } from './IngredientRow';
 
 /** The ingredients at the chosen size. Those that are ticked go to the shopping list. */
@@ -63,7 +64,7 @@ export function IngredientPicker({ recipe }: { recipe: Recipe }) {
         {ingredients.map(({ text, heading }, index) => (
           <IngredientRow
             key={index}
-            text={scaleItemLine(text, factor)}
+            text={localizeDecimals(scaleItemLine(text, factor))}
             heading={heading}
             isChecked={checkedIndexes.includes(index)}
             isOnList={indexesOnList.includes(index)}

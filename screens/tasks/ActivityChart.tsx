@@ -29,7 +29,7 @@ export function ActivityChart({ title, members, weekStarts }: ActivityChartProps
     counts: countWeeklyCompletions(completions, member.id, weekStarts),
   }));
   const maxCount = Math.max(1, ...series.flatMap(({ counts }) => counts));
-  const weekLabels = weekStarts.map((weekStart) => formatWithPattern(weekStart, t('tasks.activity.weekFormat')));
+  const weekLabels = weekStarts.map((weekStart) => formatWithPattern(weekStart, t('common.formats.shortDay')));
 
   if (members.length === 0) return null;
   return (

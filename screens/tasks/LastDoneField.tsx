@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { layout } from '../../constants/layout';
 import { findNextDueAt } from '../../domain/tasks/schedule';
 import { useHousehold } from '../../hooks/useHousehold';
-import { formatDay } from '../../lib/format/dates';
+import { formatDayInSentence } from '../../lib/format/dates';
 import { getDueAtInDays, type TaskFormControl } from './taskFormValues';
 
 /** When a new job was last done. That starts its history, and makes it due one interval later. */
@@ -50,7 +50,7 @@ export function LastDoneField({ control }: { control: TaskFormControl }) {
     <DateTimeField
       isDateOnly
       label={label}
-      hint={dueAt ? t('maintenance.nextDueOn', { day: formatDay(dueAt, new Date()) }) : undefined}
+      hint={dueAt ? t('maintenance.nextDueOn', { day: formatDayInSentence(dueAt, new Date()) }) : undefined}
       error={fieldState.error?.message}
       value={new Date(lastDoneAt)}
       // The field has no time, so today must not mean a time that is still to come.

@@ -14,7 +14,7 @@ import { RecurrenceField } from '../../components/RecurrenceField';
 import { layout } from '../../constants/layout';
 import { startSchedule } from '../../domain/tasks/schedule';
 import { useHousehold } from '../../hooks/useHousehold';
-import { formatDayAndTime, formatHomeTime } from '../../lib/format/dates';
+import { formatDayAndTimeInSentence, formatHomeTime } from '../../lib/format/dates';
 import { getDueAtInDays, type TaskFormControl } from './taskFormValues';
 
 const REMIND_OFFSETS_MIN = [null, 0, 5, 30, minutesInHour, minutesInDay];
@@ -32,7 +32,7 @@ function describeRemindOffset(minutes: number | null, t: TFunction): string {
 function buildDueHint(dueAt: string, rule: string | null, homeTimeZone: string, t: TFunction): string | undefined {
   const firstDueAt = startSchedule(dueAt, rule, homeTimeZone).due_at;
   if (firstDueAt && firstDueAt !== dueAt)
-    return t('tasks.editor.firstDue', { when: formatDayAndTime(firstDueAt, new Date()) });
+    return t('tasks.editor.firstDue', { when: formatDayAndTimeInSentence(firstDueAt, new Date()) });
   const homeTime = formatHomeTime(dueAt, homeTimeZone);
   return homeTime === null ? undefined : t('tasks.homeTime', { time: homeTime });
 }

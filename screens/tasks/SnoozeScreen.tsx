@@ -20,7 +20,7 @@ import { useNow } from '../../hooks/useNow';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { useLiveTask } from '../../hooks/useTasks';
 import { getDeviceTimeZone } from '../../lib/device/locale';
-import { formatDayAndTime, formatTime } from '../../lib/format/dates';
+import { formatDayAndTimeInSentence, formatTime } from '../../lib/format/dates';
 import { MissingTaskSheet } from './MissingTaskSheet';
 
 const OPTION_EMOJIS = { hour: '⏳', tonight: '🌙', tomorrow: '🌅' };
@@ -89,7 +89,7 @@ function SnoozeSheet({ task }: { task: Task }) {
             emoji="⏭️"
             title={t('tasks.skip.title')}
             subtitle={t(isRotating(task) ? 'tasks.skip.hintWithTurn' : 'tasks.skip.hint', {
-              when: formatDayAndTime(nextDueAt, now),
+              when: formatDayAndTimeInSentence(nextDueAt, now),
             })}
             onPress={() => closeAndRun(() => skipTask(task))}
           />

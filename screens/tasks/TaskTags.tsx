@@ -10,7 +10,7 @@ import { isSnoozed } from '../../domain/tasks/snooze';
 import type { Task } from '../../domain/tasks/types';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useRow } from '../../hooks/useRows';
-import { formatDayAndTime, formatHomeTime } from '../../lib/format/dates';
+import { formatDayAndTime, formatDayAndTimeInSentence, formatHomeTime } from '../../lib/format/dates';
 import { describeRecurrence } from '../../lib/format/recurrence';
 
 /** When a task is due, at home too if the phone is elsewhere, how it repeats, who is next, and its snooze. */
@@ -39,7 +39,10 @@ export function TaskTags({ task, now }: { task: Task; now: string }) {
         <Tag icon="people" tone="accent" label={t('tasks.turns.next', { name: nextMember.display_name })} />
       )}
       {snoozedUntil !== null && (
-        <Tag icon="alarm-outline" label={t('tasks.snoozedUntil', { when: formatDayAndTime(snoozedUntil, now) })} />
+        <Tag
+          icon="alarm-outline"
+          label={t('tasks.snoozedUntil', { when: formatDayAndTimeInSentence(snoozedUntil, now) })}
+        />
       )}
     </View>
   );

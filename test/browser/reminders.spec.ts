@@ -66,7 +66,7 @@ test('a reminder for oneself is scheduled once, although the gateway is called t
 
   await expect
     .poll(() => phone.listNotifications('scheduled'))
-    .toMatchObject([{ title: 'Call the plumber', body: 'Due: Today, 9:00 AM' }]);
+    .toMatchObject([{ title: 'Call the plumber', body: 'Due: today, 9:00 AM' }]);
 });
 
 test('a refused permission turns push off, and a due reminder is a badge only', async ({

@@ -1,8 +1,9 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { runExpoCommand } from '../../dev/webBuild';
+import { LANGUAGES } from '../../domain/languages';
 
-let manifest, infoPlist;
+let manifest, infoPlist, locales;
 
 beforeAll(async () => {
   const output = await runExpoCommand(['config', '--type', 'introspect', '--json'], {
@@ -11,6 +12,7 @@ beforeAll(async () => {
   const { android, ios } = JSON.parse(output)._internal.modResults;
   manifest = android.manifest.manifest;
   infoPlist = ios.infoPlist;
+  locales = JSON.parse(output).locales;
 });
 
 /** A removed entry makes the manifest merger drop that name from every library's manifest too. */
@@ -71,4 +73,14 @@ test('Info.plist describes only the camera, calendars and the development launch
 
 test("an iOS client id registers Google's URL scheme", () => {
   expect(infoPlist.CFBundleURLTypes).toContainEqual({ CFBundleURLSchemes: ['com.googleusercontent.apps.123-abc'] });
+});
+
+test('both systems offer a language for this app alone', () => {
+  expect(infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
+  expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+});
+
+test.each(LANGUAGES)('every iOS permission text exists in %s', (language) => {
+  const permissionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(Object.keys(locales[language].ios).sort()).toEqual(permissionKeys.sort());
 });
