@@ -18,13 +18,20 @@ export const PURGEABLE_TABLES = [
   'loyalty_cards',
 ] as const satisfies TableName[];
 
-/** Erases the rows of `table` that expired before `cutoff`. */
-export function purgeExpiredRows(store: RowStore, table: (typeof PURGEABLE_TABLES)[number], cutoff: string): void {
+type PurgeableTable = (typeof PURGEABLE_TABLES)[number];
+
+function listPurgeableRows(store: RowStore, table: PurgeableTable, cutoff: string): { id: string }[] {
+  // A finished task expires from phones too, but it is history and nobody deleted it.
+  if (table === 'tasks') return store.find(table, {}).filter((task) => task.deleted_at && task.deleted_at <= cutoff);
   // A merged add's id stays usable for as long as the item that absorbed it.
-  const expiredRows = store
+  return store
     .find(table, {})
     .filter((row) => isRowExpired(table, table === 'shopping_items' ? resolveItem(store, row.id) : row, cutoff));
-  for (const { id } of expiredRows) {
+}
+
+/** Erases the rows of `table` that have been of no use since `cutoff`. */
+export function purgeExpiredRows(store: RowStore, table: PurgeableTable, cutoff: string): void {
+  for (const { id } of listPurgeableRows(store, table, cutoff)) {
     store.remove(table, id);
     const completions = table === 'tasks' ? store.find('task_completions', { task_id: id }) : [];
     for (const completion of completions) store.remove('task_completions', completion.id);

@@ -48,6 +48,14 @@ test('a live task keeps all of its history', async ({ server, family: { owner } 
   expect(await countRows(server, 'task_completions', owner)).toBe(2);
 });
 
+test('a finished one-off task and its completion are never erased', async ({ server, family: { owner } }) => {
+  const task = buildTask(owner);
+  await owner.applyOps([task, buildCompletion(task.payload)]);
+  await cleanUpAfterDays(server, 3650);
+
+  expect(await countRows(server, 'task_completions', owner)).toBe(1);
+});
+
 test('a merged add stays usable while its item is on the list', async ({ server, family: { owner } }) => {
   const adds = [buildInsert('shopping_items', { name: 'Milk' }), buildInsert('shopping_items', { name: 'milk' })];
   await owner.applyOps(adds);

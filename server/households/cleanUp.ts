@@ -14,7 +14,8 @@ async function listHouseholdIds({ pool }: ChangeContext, table: string, column: 
 
 async function purgeRows(context: ChangeContext, cutoff: string): Promise<void> {
   for (const table of PURGEABLE_TABLES) {
-    for (const householdId of await listHouseholdIds(context, table, 'sync_expires_at', cutoff)) {
+    const column = table === 'tasks' ? 'deleted_at' : 'sync_expires_at';
+    for (const householdId of await listHouseholdIds(context, table, column, cutoff)) {
       try {
         await changeHousehold(context, householdId, (store) => purgeExpiredRows(store, table, cutoff));
       } catch (error) {
