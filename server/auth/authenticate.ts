@@ -17,6 +17,8 @@ export interface Membership {
   nextWakeAtMs: number | null;
   /** The lowest `delivery_version` among the member's tasks that no receipt covers. */
   unconfirmedVersion: number | null;
+  /** The household version at which the member's own receipt was last written. */
+  receiptVersion: number | null;
 }
 
 export interface Caller {
@@ -38,6 +40,7 @@ const SELECT_CALLER = prepareStatement(`
         (select min(snoozed_until) from tasks where household_id = members.household_id and snoozed_until is not null),
         (select plan_expires_at from households where id = members.household_id and plan = 'premium')
       )),
+      'receiptVersion', (select sync_version from delivery_receipts where id = members.id),
       'unconfirmedVersion', (
         select min(delivery_version) from tasks
         where assignee_id = members.id and delivery_version > 0

@@ -57,6 +57,26 @@ test('a receipt causes no further change', async ({ family: { adult }, taskId: _
   expect((await adult.pull({ since: cursor })).cursor).toBe(cursor);
 });
 
+test('a sync that only confirms a task returns no rows and the same cursor', async ({
+  family: { adult },
+  taskId: _taskId,
+}) => {
+  const { cursor } = await adult.pull();
+
+  expect(await adult.pull({ since: cursor })).toEqual(expect.objectContaining({ cursor, rows: {} }));
+});
+
+test('a held sync that confirms a task is answered by the next change', async ({
+  family: { owner, adult },
+  taskId,
+}) => {
+  const heldPull = adult.pull({ since: (await adult.pull()).cursor, wait: '25' });
+  await expect.poll(() => readStatus(owner, taskId)).toBe('reached');
+  await owner.applyOps([buildUpdate('tasks', taskId, { notes: 'The blue one' })]);
+
+  expect((await heldPull).rows.tasks).toMatchObject([{ notes: 'The blue one' }]);
+});
+
 test('the assigner is told when the assignee has push off', async ({ family: { owner, adult }, taskId }) => {
   await adult.applyOps([buildUpdate('members', adult.memberId, { push_enabled: false })]);
 

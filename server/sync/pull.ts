@@ -31,6 +31,11 @@ function createEmptyPage(version: number): SyncPage {
   return { version, hasMore: false, rowsJson: '{}', removedJson: '{}', appliedJson: '[]' };
 }
 
+/** The receipt that the caller's own cursor caused is no news to them, so it waits for the next change. */
+function hasNothingNew({ rowVersion, opVersion }: SyncPosition, { head, receiptVersion }: Membership): boolean {
+  return rowVersion === head.version || (opVersion === head.version - 1 && receiptVersion === head.version);
+}
+
 function serializePage(
   page: SyncPage,
   start: SyncPosition,
@@ -73,7 +78,7 @@ export async function handlePull(context: ServerContext, request: Request, respo
       continue;
     }
 
-    const isUpToDate = position?.rowVersion === head.version;
+    const isUpToDate = position !== null && hasNothingNew(position, caller);
     const msUntilDeadline = deadlineMs - Date.now();
     if (isUpToDate && msUntilDeadline > 0 && !context.notifier.isStopped) {
       await waitForChange(context, caller, Math.min(msUntilDeadline, msUntilWake), response);
@@ -81,7 +86,7 @@ export async function handlePull(context: ServerContext, request: Request, respo
     }
 
     const start = position ?? getReloadPosition(head);
-    const page = isUpToDate ? createEmptyPage(head.version) : await readPage(context, caller, start);
+    const page = isUpToDate ? createEmptyPage(start.rowVersion) : await readPage(context, caller, start);
     if (page) {
       const isReset = Boolean(since) && position === null;
       response.type('json').end(serializePage(page, start, caller, isReset, context.getNow()));

@@ -136,11 +136,11 @@ export async function runSchedule(server, seed, eventCounts = {}) {
   }
 
   for (const phone of world.phones) await syncWithoutFaults(phone, 'flush');
-  // A pull can write a delivery receipt, which the other phones must then pull.
+  // A pull can write a delivery receipt without changing its own cursor, so each phone pulls twice in a round.
   const listCursors = () => world.phones.map((phone) => phone.client.replica.cursor).join();
   for (let previousCursors; previousCursors !== listCursors();) {
     previousCursors = listCursors();
-    for (const phone of world.phones) await syncWithoutFaults(phone, 'pull');
+    for (const phone of [...world.phones, ...world.phones]) await syncWithoutFaults(phone, 'pull');
   }
   await assertInvariants(world);
 }
