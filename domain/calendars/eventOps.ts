@@ -7,7 +7,7 @@ import type { OpPayload } from '../sync/protocol';
 import { createBaseRow, mergeFields, overwriteFields } from '../sync/row';
 import { assertIdUnused, requireRow } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
-import { eventChangesSchema, newEventSchema } from './schemas';
+import { eventChangesSchema, MAX_SKIPPED_DATE_COUNT, newEventSchema } from './schemas';
 import type { CalendarEvent, EventTimes } from './types';
 
 export const TIME_FIELDS = ['start_at', 'end_at', 'all_day'] as const;
@@ -75,6 +75,9 @@ export function updateEvent(payload: OpPayload, context: OpContext): void {
 
   // Ops add and remove single dates, so that skips made on different phones all survive.
   const skippedDates = union(event.skipped_dates, skipDate ? [skipDate] : []).filter((date) => date !== restoreDate);
+  if (skippedDates.length > MAX_SKIPPED_DATE_COUNT) {
+    throw new DomainError(422, 'invalid_input', `skip_date: a series skips at most ${MAX_SKIPPED_DATE_COUNT} dates`);
+  }
   store.put('events', { ...mergeFields(event, { ...changes, ...times }, stamp), skipped_dates: skippedDates.sort() });
 }
 

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { colorSchema, createLineSchema, idSchema, timestampSchema } from '../input/schemas';
+import { colorSchema, createLineSchema, createListSchema, idSchema, timestampSchema } from '../input/schemas';
 import { recurrenceRuleSchema } from '../tasks/recurrenceRule';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SOURCE_NAME_LENGTH = 120;
+export const MAX_SKIPPED_DATE_COUNT = 5000;
 
 const dateSchema = z.iso.date().refine((date) => date >= '1900' && date < '3000', 'year must be from 1900 to 2999');
-const memberIdsSchema = z.array(idSchema).max(100);
+const memberIdsSchema = createListSchema(idSchema, 100);
 const externalIdSchema = createLineSchema(1024);
 
 /** The fields of the event editor. */
@@ -27,7 +28,7 @@ export type EventFields = z.output<typeof eventFieldsSchema>;
 export const newEventSchema = eventFieldsSchema
   .extend({
     external_id: externalIdSchema.nullable(),
-    skipped_dates: z.array(dateSchema).max(5000),
+    skipped_dates: createListSchema(dateSchema, MAX_SKIPPED_DATE_COUNT),
     replaced_occurrence: createLineSchema(60).nullable(),
   })
   .partial()
@@ -70,6 +71,7 @@ export const eventUploadSchema = z
         end_at: timestampSchema,
         all_day: z.boolean().default(false),
         is_busy: z.boolean().default(true),
+        is_private: z.boolean().default(false),
       }),
     ),
   })

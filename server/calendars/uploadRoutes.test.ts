@@ -129,3 +129,9 @@ test.for([
   await expect(uploadEvents(adult, sourceId, buildEvents())).rejects.toMatchObject({ status: 422 });
   expect(await listSyncedTitles(adult)).toEqual(['Kept']);
 });
+
+test('the title of an event that an upload marks private is not stored', async ({ family: { owner, adult } }) => {
+  await shareEvents(adult, [buildImportedEvent({ title: 'Therapy', is_private: true })]);
+
+  expect((await owner.pull()).rows.events).toMatchObject([{ title: '' }]);
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Router } from 'express';
 
-import { newFeedSchema, type AddedFeed } from '../../../domain/calendars/feedLink';
+import { newFeedSchema, type AddedFeed, type FeedFields } from '../../../domain/calendars/feedLink';
 import { replaceSourceEvents, truncateLine } from '../../../domain/calendars/importedEvents';
 import { MAX_SOURCE_NAME_LENGTH } from '../../../domain/calendars/schemas';
 import { createSource } from '../../../domain/calendars/sourceOps';
@@ -12,9 +12,10 @@ import { DomainError, parseInput } from '../../../domain/errors';
 import { resolveMemberIds } from '../../../domain/households/members';
 import { assertAdult } from '../../../domain/households/roles';
 import { assertIdUnused, requireRow, type RowStore } from '../../../domain/sync/rowStore';
-import { authenticateMember } from '../../auth/authenticate';
+import { authenticateMember, type Membership } from '../../auth/authenticate';
 import type { ServerContext } from '../../context';
 import { createSharedRateLimiter, enforceRateLimit } from '../../http/rateLimit';
+import { createRequestQueue } from '../../http/requestQueue';
 import { runSyncedTransaction } from '../../sync/householdTransaction';
 import { digestFeedUrl, encryptSecret } from '../secrets';
 import { readFeed } from './readFeed';
@@ -37,36 +38,48 @@ function insertFeedSource(store: RowStore, source: CalendarSource): boolean {
   return true;
 }
 
-export function createFeedRouter(context: ServerContext): Router {
+async function addFeed(
+  context: ServerContext,
+  { householdId, member }: Membership,
+  id: string,
+  { url, ...fields }: FeedFields,
+): Promise<AddedFeed> {
   const { settings } = context;
+  const window = getSyncWindow(context.getNow());
+  const { events, skippedCount, name: feedName } = await readFeed(context, householdId, url, window);
+  const name = fields.name || truncateLine(feedName, MAX_SOURCE_NAME_LENGTH) || new URL(url).hostname;
+  const identity = { id, household_id: householdId, member_id: member.id, external_id: digestFeedUrl(settings, url) };
+  const encryptedUrl = await encryptSecret(settings, 'feed-url', url);
+
+  await runSyncedTransaction(context, async ({ database, changeHousehold }) => {
+    await changeHousehold(householdId, (store, now) => {
+      const household = requireRow(store, 'households', householdId);
+      const memberIds = resolveMemberIds(fields.member_ids ?? [], { store, household });
+      const source = createSource({ ...fields, ...identity, provider: 'feed', name, member_ids: memberIds }, now);
+      if (insertFeedSource(store, source) && source.shared) {
+        replaceSourceEvents(store, id, { ...window, events }, { now, createId: randomUUID });
+      }
+    });
+    await database.query(
+      'insert into calendar_feeds (source_id, encrypted_url) values ($1, $2) on conflict do nothing',
+      [id, encryptedUrl],
+    );
+  });
+  return { id, name, skipped_count: skippedCount };
+}
+
+export function createFeedRouter(context: ServerContext): Router {
   const limiter = createSharedRateLimiter(context.pool, ADD_FEED_LIMIT);
+  const enqueueFeed = createRequestQueue();
 
   return Router().post('/calendar-feeds', async (request, response) => {
-    const { householdId, member } = await authenticateMember(context, request);
-    assertAdult(member, 'manage calendars');
-    const { id = randomUUID(), url, ...fields } = parseInput(newFeedSchema, request.body);
-    await enforceRateLimit(limiter, member.id);
-
-    const window = getSyncWindow(context.getNow());
-    const { events, skippedCount, name: feedName } = await readFeed(context, householdId, url, window);
-    const name = fields.name || truncateLine(feedName, MAX_SOURCE_NAME_LENGTH) || new URL(url).hostname;
-    const identity = { id, household_id: householdId, member_id: member.id, external_id: digestFeedUrl(settings, url) };
-    const encryptedUrl = await encryptSecret(settings, 'feed-url', url);
-
-    await runSyncedTransaction(context, async ({ database, changeHousehold }) => {
-      await changeHousehold(householdId, (store, now) => {
-        const household = requireRow(store, 'households', householdId);
-        const memberIds = resolveMemberIds(fields.member_ids ?? [], { store, household });
-        const source = createSource({ ...fields, ...identity, provider: 'feed', name, member_ids: memberIds }, now);
-        if (insertFeedSource(store, source) && source.shared) {
-          replaceSourceEvents(store, id, { ...window, events }, { now, createId: randomUUID });
-        }
-      });
-      await database.query(
-        'insert into calendar_feeds (source_id, encrypted_url) values ($1, $2) on conflict do nothing',
-        [id, encryptedUrl],
-      );
+    const caller = await authenticateMember(context, request);
+    assertAdult(caller.member, 'manage calendars');
+    const { id = randomUUID(), ...fields } = parseInput(newFeedSchema, request.body);
+    await enforceRateLimit(limiter, caller.member.id);
+    // One at a time, so that a household's slow feeds cannot occupy every worker thread.
+    await enqueueFeed(caller.householdId, response, async () => {
+      response.json(await addFeed(context, caller, id, fields));
     });
-    response.json({ id, name, skipped_count: skippedCount } satisfies AddedFeed);
   });
 }
