@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout } from '../constants/layout';
 import { DISABLED_OPACITY, radii, spacing, type ColorName, type Colors } from '../constants/theme';
@@ -48,11 +48,14 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={labelColor} />}
-      <AppText variant="button" color={labelColor} align="center" style={layout.shrink}>
-        {label}
-      </AppText>
+      {/* Hidden rather than removed, so that the button keeps its size. */}
+      <View style={[layout.row, layout.shrink, isBusy && styles.hidden]}>
+        {icon && <Icon name={icon} size={20} color={labelColor} />}
+        <AppText variant="button" color={labelColor} align="center" style={layout.shrink}>
+          {label}
+        </AppText>
+      </View>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -71,6 +74,7 @@ function createStyles(colors: Colors) {
     outlined: { borderWidth: 1.5, borderColor: colors.outline },
     danger: { borderWidth: 1.5, borderColor: colors.danger },
     link: {},
+    hidden: { opacity: 0 },
     disabled: { opacity: DISABLED_OPACITY },
   });
 }

@@ -15,6 +15,8 @@ interface ChipProps {
   leading?: ReactNode;
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** A square for a short label, so that seven fit in a row. */
+  isCompact?: boolean;
 }
 
 export function Chip({
@@ -25,6 +27,7 @@ export function Chip({
   leading,
   isSelected = false,
   isDisabled,
+  isCompact,
 }: ChipProps) {
   const styles = useStyles(createStyles);
   return (
@@ -34,7 +37,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}
     >
       {leading}
       <AppText variant="label" color={isSelected ? 'onBrand' : 'text'} style={layout.shrink}>
@@ -55,6 +58,7 @@ function createStyles(colors: Colors) {
       borderRadius: radii.button,
       backgroundColor: colors.mutedFill,
     },
+    compact: { paddingHorizontal: spacing.xs },
     selected: { backgroundColor: colors.brand },
   });
 }

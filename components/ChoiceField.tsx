@@ -10,6 +10,7 @@ export interface Choice<Value> {
   label: string;
   accessibilityLabel?: string;
   leading?: ReactNode;
+  isCompact?: boolean;
 }
 
 interface ChoiceFieldProps<Value, Selection> extends FieldProps {

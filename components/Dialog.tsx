@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../constants/layout';
 import { spacing, type Colors } from '../constants/theme';
@@ -25,6 +27,8 @@ interface DialogProps<Value> extends DialogContent<Value> {
 export function Dialog<Value>({ title, message, choices, cancelLabel, isDestructive, onAnswer }: DialogProps<Value>) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const isStacked = choices.length > 1;
   const choiceVariant = isStacked ? 'tinted' : 'primary';
   const cancelButton = (
@@ -39,12 +43,13 @@ export function Dialog<Value>({ title, message, choices, cancelLabel, isDestruct
     <Modal
       transparent
       statusBarTranslucent
-      animationType="fade"
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={() => onAnswer(null)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <AppText role="heading" aria-level={1} variant="title">
             {title}
           </AppText>
@@ -71,7 +76,7 @@ export function Dialog<Value>({ title, message, choices, cancelLabel, isDestruct
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     scrim: { backgroundColor: colors.scrim },
-    content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+    content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
     dialog: { ...layout.centered, maxWidth: 400, padding: 20, gap: spacing.lg },
     button: { flexGrow: 1, maxWidth: '100%' },
   });

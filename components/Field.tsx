@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -14,12 +15,13 @@ export interface FieldProps {
 
 /** A label above a control, and its hint or error below. */
 export function Field({ label, isLabelHidden, hint, error, style, children }: PropsWithChildren<FieldProps>) {
+  useAnnouncement(error && `${label}. ${error}`);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="dangerText">
+        <AppText role="alert" variant="caption" color="dangerText">
           {error}
         </AppText>
       ) : null}

@@ -7,6 +7,15 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { TONES, type Tone } from './Tag';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICONS = {
+  neutral: 'information-circle',
+  accent: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'alert-circle',
+  danger: 'alert-circle',
+} as const;
 
 interface NoticeProps {
   message: string;
@@ -19,11 +28,12 @@ export function Notice({ message, tone = 'accent', action }: NoticeProps) {
   const { colors } = useTheme();
   const { fill, text } = TONES[tone];
   const isProblem = tone === 'warning' || tone === 'danger';
+  useAnnouncement(isProblem || tone === 'success' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <View style={layout.row}>
-        <Icon name={isProblem ? 'alert-circle' : 'information-circle'} color={text} />
-        <AppText role={isProblem ? 'alert' : undefined} aria-live="polite" color={text} style={layout.fill}>
+        <Icon name={ICONS[tone]} color={text} />
+        <AppText role={isProblem ? 'alert' : undefined} color={text} style={layout.fill}>
           {message}
         </AppText>
       </View>

@@ -34,7 +34,7 @@ export function SectionBand({ title, count, leading, tone = 'neutral' }: Section
 const styles = StyleSheet.create({
   band: {
     ...layout.row,
-    minHeight: 40,
+    minHeight: 36,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.band,

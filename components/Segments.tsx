@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing, type Colors } from '../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, type Colors } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -28,7 +28,12 @@ export function Segments<Value extends string>({ label, segments, value, onChang
             onPress={() => onChange(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="label" align="center" color={isSelected ? 'onBrand' : 'secondaryText'}>
+            <AppText
+              variant="label"
+              align="center"
+              color={isSelected ? 'onBrand' : 'secondaryText'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {segment.label}
             </AppText>
           </Touchable>

@@ -1,14 +1,17 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../constants/layout';
-import { radii, spacing, type Colors } from '../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, TOAST_MIN_HEIGHT, type Colors } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
+import { useToastPosition } from './toastPosition';
+import { Touchable } from './Touchable';
 
 export interface SheetProps {
   title: string;
@@ -26,25 +29,29 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const bodyRef = useRef<View>(null);
+  const isMotionReduced = useReducedMotion();
+
+  // At the bottom, the toast's Undo would cover Save.
+  useToastPosition('top');
 
   // The keyboard shrinks the body, which can leave the focused field outside it.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       if (!bodyRef.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(bodyRef.current, (_left, top) =>
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_TOP_MARGIN) }),
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_TOP_MARGIN), animated: !isMotionReduced }),
       );
     });
     return () => subscription.remove();
-  }, []);
+  }, [isMotionReduced]);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={layout.fill}>
-      <Pressable
+      <Touchable
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
-        style={[layout.fill, { minHeight: insets.top + spacing.xl }]}
+        style={[layout.fill, { minHeight: insets.top + TOAST_MIN_HEIGHT + spacing.sm }]}
       />
       <View
         role="dialog"
@@ -54,7 +61,14 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.header}>
-          <AppText role="heading" aria-level={1} variant="title" style={layout.fill}>
+          <AppText
+            role="heading"
+            aria-level={1}
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={layout.fill}
+          >
             {title}
           </AppText>
           <IconButton icon="close" color="secondaryText" label={t('common.close')} onPress={onClose} />
@@ -64,7 +78,11 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
             {children}
           </View>
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

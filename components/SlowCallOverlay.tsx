@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Spinner from 'react-native-loading-spinner-overlay';
 
@@ -7,7 +7,20 @@ import { useTheme } from '../contexts/ThemeContext';
 
 const SLOW_CALL_THRESHOLD_MS = 2000;
 
-/** Mount while a call is in flight. It covers the screen once the call turns out to be slow. */
+/** Adds `change` to the number of calls in flight. */
+export const PendingCallContext = createContext<((change: 1 | -1) => void) | null>(null);
+
+/** Covers the screen with a spinner if `isPending` stays true for long. */
+export function useSlowCallOverlay(isPending: boolean): void {
+  const changeCallCount = useContext(PendingCallContext);
+  useEffect(() => {
+    if (!isPending) return;
+    changeCallCount?.(1);
+    return () => changeCallCount?.(-1);
+  }, [isPending, changeCallCount]);
+}
+
+/** DialogProvider mounts it while any call is in flight. */
 export function SlowCallOverlay() {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../constants/layout';
-import { MIN_TOUCH_SIZE, spacing, type Colors } from '../constants/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing, type Colors } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Emoji } from './Emoji';
@@ -27,7 +27,7 @@ export function TitleBand({ emoji, title, leading, trailing }: TitleBandProps) {
             aria-level={1}
             variant="pageTitle"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={layout.shrink}
           >
             {title}
@@ -49,7 +49,7 @@ function createStyles(colors: Colors) {
       minHeight: 52,
       paddingHorizontal: spacing.sm,
     },
-    side: { flexDirection: 'row', flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
+    side: { flexDirection: 'row', flexGrow: 1, flexBasis: MIN_TOUCH_SIZE },
     trailing: { justifyContent: 'flex-end' },
   });
 }

@@ -1,11 +1,15 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../constants/layout';
-import { radii, spacing, type Colors } from '../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, TAB_BAR_HEIGHT, TOAST_MIN_HEIGHT, type Colors } from '../constants/theme';
+import { SHORT_MOTION_MS } from '../constants/timing';
 import { useStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
+import type { ToastPosition } from './toastPosition';
 import { Touchable } from './Touchable';
 
 export interface ToastContent {
@@ -13,12 +17,19 @@ export interface ToastContent {
   action?: { label: string; onPress(): void };
 }
 
-// Clears the tab bar and the sync banner, or a sheet's footer.
-const BOTTOM_OFFSET = 100;
+interface ToastProps extends ToastContent {
+  position: ToastPosition;
+  onDismiss(): void;
+}
 
-export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss(): void }) {
+const SYNC_BANNER_CLEARANCE = 44;
+
+function ToastBar({ message, action, position, onDismiss }: ToastProps) {
   const styles = useStyles(createStyles);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => opacity.set(withTiming(1, { duration: SHORT_MOTION_MS })), [opacity]);
 
   function handleActionPress() {
     onDismiss();
@@ -26,19 +37,37 @@ export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss
   }
 
   return (
+    <Animated.View role="status" style={[styles.toast, fadeStyle]}>
+      <AppText
+        color="onBrand"
+        numberOfLines={action && position === 'top' ? 1 : 4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={handleActionPress} style={styles.action}>
+          <AppText variant="button" color="toastAction" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+export function Toast(toastProps: ToastProps) {
+  const { position } = toastProps;
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + SYNC_BANNER_CLEARANCE + (position === 'aboveTabBar' ? TAB_BAR_HEIGHT : 0);
+  const bar = <ToastBar {...toastProps} />;
+
+  if (position === 'top') return <View style={[styles.container, { top: insets.top + spacing.xs }]}>{bar}</View>;
+  return (
     <KeyboardStickyView offset={{ opened: bottom - spacing.sm }} style={[styles.container, { bottom }]}>
-      <View role="status" style={styles.toast}>
-        <AppText color="onBrand" numberOfLines={4} style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable onPress={handleActionPress} style={styles.action}>
-            <AppText variant="button" color="toastAction">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </View>
+      {bar}
     </KeyboardStickyView>
   );
 }
@@ -50,10 +79,11 @@ function createStyles(colors: Colors) {
       ...layout.centered,
       flexDirection: 'row',
       maxWidth: 480,
+      minHeight: TOAST_MIN_HEIGHT,
       borderRadius: radii.button,
       backgroundColor: colors.toastFill,
     },
-    message: { flex: 1, marginHorizontal: spacing.lg, marginVertical: 14 },
+    message: { flex: 1, alignSelf: 'center', marginHorizontal: spacing.lg, marginVertical: spacing.sm },
     action: { paddingHorizontal: spacing.lg },
   });
 }

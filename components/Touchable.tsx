@@ -1,4 +1,13 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '../constants/theme';
 
@@ -7,11 +16,19 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
-export function Touchable({ style, role = 'button', ...pressableProps }: TouchableProps) {
+export function Touchable({ style, role = 'button', onPress, ...pressableProps }: TouchableProps) {
+  const navigation = useContext(NavigationContext);
+
+  function handlePress(event: GestureResponderEvent) {
+    // The second tap of a double tap can arrive after the first has navigated away.
+    if (!navigation || navigation.isFocused()) onPress?.(event);
+  }
+
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, spacing } from './theme';
+import { MAX_CONTENT_WIDTH, spacing, TOAST_MIN_HEIGHT } from './theme';
 
 /** The few layouts that nearly every screen needs. */
 export const layout = StyleSheet.create({
@@ -11,5 +11,10 @@ export const layout = StyleSheet.create({
   column: { gap: spacing.sm },
   /** Keeps content readable on a tablet. */
   centered: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  listContent: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xxl * 2 },
+  /** The last row can scroll clear of the toast and the home bar. */
+  listContent: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: TOAST_MIN_HEIGHT + 2 * spacing.xxl,
+  },
 });

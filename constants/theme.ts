@@ -9,14 +9,13 @@ export const lightColors = {
   accentFill: '#ede9fe',
   page: '#f9fafb',
   card: '#ffffff',
-  mutedFill: '#f3f4f6',
+  mutedFill: '#eef0f3',
   fieldFill: '#f3f4f6',
   border: '#e5e7eb',
   outline: '#d1d5db',
   controlOutline: '#868e9c',
   text: '#111827',
   secondaryText: '#5b6472',
-  heroFill: '#fffefb',
   heroBorder: '#ede9fe',
   panelFill: '#f4f0ff',
   progressTrack: '#e0d4f5',
@@ -53,7 +52,6 @@ export const darkColors: Colors = {
   outline: '#4b5563',
   text: '#f9fafb',
   secondaryText: '#b0b7c3',
-  heroFill: '#171321',
   heroBorder: '#3b2b5a',
   panelFill: '#251b37',
   progressTrack: '#3e3151',
@@ -62,7 +60,7 @@ export const darkColors: Colors = {
   dangerText: '#fca5a5',
   dangerFill: '#3b1d22',
   warningText: '#fbbf24',
-  warningFill: '#292524',
+  warningFill: '#42320f',
   warningBorder: '#78350f',
   toastFill: '#4b5563',
   shadow: '#00000000',
@@ -97,5 +95,9 @@ export const typography = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
+export const TAB_BAR_HEIGHT = 58;
+export const TOAST_MIN_HEIGHT = 48;
+/** Text in bars that never scroll away grows only this far, which leaves room for content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.5;

@@ -1,6 +1,8 @@
-import { useCallback, useState, type PropsWithChildren } from 'react';
+import { useCallback, useReducer, useState, type PropsWithChildren } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Dialog, type DialogContent } from '../components/Dialog';
+import { PendingCallContext, SlowCallOverlay } from '../components/SlowCallOverlay';
 import { createRequiredContext } from './createRequiredContext';
 
 type Choose = <Value>(content: DialogContent<Value>) => Promise<Value | null>;
@@ -24,10 +26,17 @@ export function useConfirm(): Confirm {
   );
 }
 
-/** The app's one dialog. `useChoose` returns a function that shows it and resolves with the choice, or null. */
+/**
+ * The app's one modal, since iOS cannot present two: a dialog, or else the slow-call spinner.
+ * `useChoose` returns a function that shows a dialog and resolves with the choice, or null.
+ */
 export function DialogProvider({ children }: PropsWithChildren) {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
-  const choose = useCallback<Choose>((content) => new Promise((resolve) => setDialog({ content, resolve })), []);
+  const [callCount, changeCallCount] = useReducer((count: number, change: number) => count + change, 0);
+  const choose = useCallback<Choose>((content) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setDialog({ content, resolve }));
+  }, []);
 
   function handleAnswer(value: unknown) {
     setDialog(null);
@@ -36,7 +45,8 @@ export function DialogProvider({ children }: PropsWithChildren) {
 
   return (
     <DialogContext value={choose}>
-      {children}
+      <PendingCallContext value={changeCallCount}>{children}</PendingCallContext>
+      {callCount > 0 && !dialog && <SlowCallOverlay />}
       {dialog && <Dialog {...dialog.content} onAnswer={handleAnswer} />}
     </DialogContext>
   );

@@ -1,8 +1,9 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastContent } from '../components/Toast';
+import { ToastPositionContext, type ToastPosition } from '../components/toastPosition';
 import { TOAST_DURATION_MS } from '../constants/timing';
+import { announceMessage } from '../lib/device/screenReader';
 import { createRequiredContext } from './createRequiredContext';
 
 const [ToastContext, useShowToast] = createRequiredContext<(toast: ToastContent | null) => void>('ToastContext');
@@ -11,18 +12,19 @@ export { useShowToast };
 /** The app's one toast. A new one replaces the last, and null hides it. */
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const [position, setPosition] = useState<ToastPosition>('bottom');
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <ToastPositionContext value={setPosition}>{children}</ToastPositionContext>
+      {toast && <Toast {...toast} position={position} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }

@@ -6,6 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CompletionFeedbackProvider } from '../contexts/CompletionFeedbackContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
@@ -17,8 +18,13 @@ import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
 import FirstSyncScreen from '../screens/onboarding/FirstSyncScreen';
 import { ReminderEffects } from './ReminderEffects';
 import { rootStack } from './routes';
+import { REDUCED_MOTION_OPTIONS } from './screenOptions';
 
-const Navigation = createStaticNavigation(rootStack);
+const Navigation = createStaticNavigation(
+  rootStack.with(function RootNavigator({ Navigator }) {
+    return <Navigator screenOptions={useReducedMotion() ? REDUCED_MOTION_OPTIONS : undefined} />;
+  }),
+);
 
 interface HouseholdNavigatorProps {
   /** A page that a link asked to import, perhaps before sign-in. */

@@ -7,7 +7,7 @@ import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { layout } from '../constants/layout';
-import { radii, type Colors } from '../constants/theme';
+import { radii, TAB_BAR_HEIGHT, type Colors } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
 import { useDueReminderCount } from '../hooks/useTasks';
 
@@ -60,7 +60,7 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
     tabs: { ...layout.centered, flexDirection: 'row' },
-    tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 58 },
+    tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: TAB_BAR_HEIGHT },
     iconPill: { width: 54, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radii.band },
     selectedPill: { backgroundColor: colors.accentFill },
     badge: { top: -3, right: 4 },

@@ -1,5 +1,5 @@
-import type { StackNavigationOptions } from '@react-navigation/stack';
-import { Easing } from 'react-native';
+import { CardStyleInterpolators, type StackNavigationOptions } from '@react-navigation/stack';
+import { Easing, Platform } from 'react-native';
 
 import { NORMAL_MOTION_MS, SHORT_MOTION_MS } from '../constants/timing';
 
@@ -7,6 +7,13 @@ const SHEET_SLIDE_DISTANCE = 120;
 const SCRIM_OPACITY = 0.5;
 
 export const PAGE_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** Pages and sheets appear at once. On iOS a page still follows a swipe back, which `none` alone would turn off. */
+export const REDUCED_MOTION_OPTIONS: StackNavigationOptions = {
+  animation: 'none',
+  gestureEnabled: Platform.OS === 'ios',
+  cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
+};
 
 export const SHEET_OPTIONS: StackNavigationOptions = {
   presentation: 'transparentModal',

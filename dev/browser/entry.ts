@@ -3,12 +3,14 @@ import { createElement } from 'react';
 
 import App from '../../App';
 import { addLocalServices } from '../localServices';
-import { enableGrowingTextAreas } from './growingTextAreas';
+import { applyPhoneControlStyles } from './controlStyles';
+import { applyFontScale } from './fontScale';
 import { deactivateHiddenScreens } from './inactiveScreens';
 import { createBrowserServices } from './services';
 
 const services = addLocalServices(createBrowserServices());
 
 deactivateHiddenScreens();
-enableGrowingTextAreas();
+applyPhoneControlStyles();
+applyFontScale();
 registerRootComponent(() => createElement(App, { services }));

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { placeBars } from '../../lib/calendars/timelineLayout';
 import { EventBlock } from './EventBlock';
-import type { CalendarViewProps } from './viewProps';
+import { useGridFontScale, type CalendarViewProps } from './viewProps';
 
 const COMPACT_BAR_HEIGHT = 30;
 const BAR_GAP = 2;
@@ -13,7 +13,7 @@ const MAX_VISIBLE_LANE_COUNT = 2.5;
 /** The all-day and multi-day events above a timeline. */
 export function AllDayRow({ dates, entries, now }: Pick<CalendarViewProps, 'dates' | 'entries' | 'now'>) {
   const onlyDate = dates.length === 1 ? dates[0] : undefined;
-  const barHeight = onlyDate ? MIN_TOUCH_SIZE : COMPACT_BAR_HEIGHT;
+  const barHeight = (onlyDate ? MIN_TOUCH_SIZE : COMPACT_BAR_HEIGHT) * Math.max(1, useGridFontScale());
   const laneHeight = barHeight + BAR_GAP;
   const bars = placeBars(entries, dates);
   const laneCount = Math.max(0, ...bars.map((bar) => bar.laneCount));

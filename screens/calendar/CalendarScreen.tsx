@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { MaxFontScaleContext } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
 import { Toolbar } from '../../components/Toolbar';
 import { layout } from '../../constants/layout';
-import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import { involvesAnyMember } from '../../domain/calendars/entries';
 import { isAdult } from '../../domain/households/roles';
 import { useCalendarRows } from '../../hooks/useCalendarRows';
@@ -102,13 +103,15 @@ export default function CalendarScreen() {
       </Toolbar>
       <View style={styles.peopleRow}>
         <PeopleFilter members={rows.members} selectedIds={filterIds} onChange={setPickedMemberIds} />
-        <Button
-          variant="tinted"
-          icon="time-outline"
-          label={t('calendar.findTime.title')}
-          onPress={() => navigation.navigate('FindTime', { memberIds: filterIds })}
-          style={styles.findButton}
-        />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <Button
+            variant="tinted"
+            icon="time-outline"
+            label={t('calendar.findTime.title')}
+            onPress={() => navigation.navigate('FindTime', { memberIds: filterIds })}
+            style={styles.findButton}
+          />
+        </MaxFontScaleContext>
       </View>
       <PeriodBar view={view} date={selectedDate} today={today} onChange={selectDate} />
       <GestureDetector gesture={swipe} touchAction="pan-y">

@@ -8,7 +8,7 @@ import { useStyles } from '../../contexts/ThemeContext';
 import type { DisplayEntry } from '../../lib/calendars/displayEntries';
 import { describeEntry, formatEntryCaption, formatEntryTitle } from '../../lib/calendars/formatEvents';
 import { useEventColors } from './useEventColors';
-import { MAX_GRID_FONT_SCALE } from './viewProps';
+import { MAX_GRID_FONT_SCALE, useGridFontScale } from './viewProps';
 
 const COMPACT_LINE_HEIGHT = 13;
 const LINE_HEIGHT = 18;
@@ -39,11 +39,12 @@ export function EventBlock({
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const { solid, fill } = useEventColors(entry.color);
+  const fontScale = useGridFontScale();
   const caption = captionDate && formatEntryCaption(entry, captionDate);
   const position: ViewStyle = { ...frame, left: `${frame.left * 100}%`, width: `${frame.width * 100}%` };
   const titleLineCount = caption
-    ? (textHeight - spacing.sm) / LINE_HEIGHT - 1
-    : (textHeight - spacing.xs) / COMPACT_LINE_HEIGHT;
+    ? (textHeight - spacing.sm) / (LINE_HEIGHT * fontScale) - 1
+    : (textHeight - spacing.xs) / (COMPACT_LINE_HEIGHT * fontScale);
   const translateY = scrollOffset?.interpolate({
     inputRange: [frame.top, frame.top + Math.max(1, textHeight - PINNED_TEXT_HEIGHT)],
     outputRange: [0, Math.max(0, textHeight - PINNED_TEXT_HEIGHT)],

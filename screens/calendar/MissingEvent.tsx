@@ -1,15 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { NoticeSheet } from '../frame/NoticeSheet';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-
 export function MissingEvent() {
-  const navigation = useNavigation();
   const { t } = useTranslation();
-  return (
-    <Sheet title={t('calendar.detail.title')} onClose={navigation.goBack}>
-      <Notice message={t('calendar.detail.missing')} />
-    </Sheet>
-  );
+  return <NoticeSheet title={t('calendar.detail.title')} message={t('calendar.detail.missing')} />;
 }

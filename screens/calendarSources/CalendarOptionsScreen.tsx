@@ -1,10 +1,8 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useConfirm } from '../../contexts/DialogContext';
 import type { CalendarSource } from '../../domain/calendars/types';
@@ -14,6 +12,7 @@ import { useCurrentMember } from '../../hooks/useHousehold';
 import { useRow } from '../../hooks/useRows';
 import { PeopleAndColorFields } from '../calendar/PeopleAndColorFields';
 import { FormSheet } from '../frame/FormSheet';
+import { NoticeSheet } from '../frame/NoticeSheet';
 
 function OptionsForm({ source }: { source: CalendarSource }) {
   const { t } = useTranslation();
@@ -70,13 +69,8 @@ function OptionsForm({ source }: { source: CalendarSource }) {
 }
 
 export default function CalendarOptionsScreen({ route }: StaticScreenProps<{ sourceId: string }>) {
-  const navigation = useNavigation();
   const { t } = useTranslation();
   const [source] = useState(useRow('calendar_sources', route.params.sourceId));
   if (source) return <OptionsForm source={source} />;
-  return (
-    <Sheet title={t('calendar.title')} onClose={navigation.goBack}>
-      <Notice message={t('calendar.sources.missing')} />
-    </Sheet>
-  );
+  return <NoticeSheet title={t('calendar.title')} message={t('calendar.sources.missing')} />;
 }

@@ -2,29 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { Toolbar } from '../../components/Toolbar';
 import { layout } from '../../constants/layout';
-import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { isAdult } from '../../domain/households/roles';
 import { foldText } from '../../domain/input/text';
 import { useCards } from '../../hooks/useCards';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { Screen } from '../frame/Screen';
 import { CardTile } from './CardTile';
 
-const MIN_COLUMN_WIDTH = 160;
 const MIN_CARD_COUNT_FOR_SEARCH = 9;
 const CELL_PADDING = spacing.md / 2;
 
 export default function CardsScreen() {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useColumnCount();
   const canAdd = isAdult(useCurrentMember());
   const cards = useCards();
   const [query, setQuery] = useState('');
@@ -33,7 +33,6 @@ export default function CardsScreen() {
     const foldedQuery = foldText(query);
     return cards.filter((card) => foldText(card.store_name).includes(foldedQuery));
   }, [cards, query]);
-  const columnCount = Math.max(1, Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * fontScale)));
 
   const openNewCard = () => navigation.navigate('CardEditor', {});
 
@@ -62,17 +61,7 @@ export default function CardsScreen() {
     >
       {(cards.length >= MIN_CARD_COUNT_FOR_SEARCH || query !== '') && (
         <Toolbar>
-          <TextField
-            isLabelHidden
-            label={t('cards.search')}
-            placeholder={t('cards.search')}
-            value={query}
-            onChangeText={setQuery}
-            autoCorrect={false}
-            returnKeyType="search"
-            clearButtonMode="while-editing"
-            style={layout.fill}
-          />
+          <SearchField label={t('cards.search')} value={query} onChange={setQuery} />
         </Toolbar>
       )}
       <FlashList

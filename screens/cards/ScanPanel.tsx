@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -13,6 +13,7 @@ import { parseScan, type BarcodeScan } from '../../domain/cards/scan';
 import type { CardCode } from '../../domain/cards/types';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { playSuccessHaptic } from '../../lib/device/haptics';
+import { announceMessage } from '../../lib/device/screenReader';
 import { reportError } from '../../lib/reportError';
 
 /** The Scan button, which opens a viewfinder in place. The camera permission is requested only on that tap. */
@@ -33,7 +34,7 @@ export function ScanPanel({ onScan }: { onScan(code: CardCode): void }) {
 
   function finishScanning(scan: BarcodeScan) {
     playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(t('cards.scan.done'));
+    announceMessage(t('cards.scan.done'));
     setPhase('idle');
     onScan(parseScan(scan));
   }

@@ -8,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../constants/layout';
-import { spacing, type Colors } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useCurrentMember, useHousehold } from '../../hooks/useHousehold';
 import { InboxButton } from './InboxButton';
@@ -31,10 +31,15 @@ export function AppHeader() {
         <Touchable accessibilityHint={t('home.title')} onPress={openHome} style={styles.identity}>
           <Avatar member={member} size={36} />
           <View style={layout.fill}>
-            <AppText variant="label" color="onBrand" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <AppText variant="label" color="onBrand" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {household.name}
             </AppText>
-            <AppText variant="caption" color="onBrandMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="caption"
+              color="onBrandMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {member.display_name}
             </AppText>
           </View>

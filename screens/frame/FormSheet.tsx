@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,6 +34,7 @@ export function FormSheet({
   children,
 }: PropsWithChildren<FormSheetProps>) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const confirm = useConfirm();
   const { t } = useTranslation();
   const [phase, setPhase] = useState<'editing' | 'saving' | 'finished'>('editing');
@@ -50,9 +51,10 @@ export function FormSheet({
     if (shouldDiscard) navigation.dispatch(data.action);
   });
 
+  // Without focus, going back would close another route.
   useEffect(() => {
-    if (phase === 'finished') navigation.goBack();
-  }, [phase, navigation]);
+    if (phase === 'finished' && isFocused) navigation.goBack();
+  }, [phase, isFocused, navigation]);
 
   async function runAction(action: FormAction) {
     if (isActionRunning.current) return;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../constants/layout';
-import { spacing } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { useHouseholdSession } from '../../contexts/HouseholdContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
@@ -14,7 +14,7 @@ import { useObservable } from '../../hooks/useObservable';
 const PENDING_DELAY_MS = 700;
 
 /** Shows while the server is out of reach, and until the queue is empty. */
-export function SyncBanner() {
+export function SyncBanner({ bottomInset }: { bottomInset: number }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { client } = useHouseholdSession();
@@ -35,13 +35,19 @@ export function SyncBanner() {
   const isOnline = connection === 'online';
   if (isOnline && !(hasPendingOps && isSendingSlow)) return null;
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: isOnline ? colors.toastFill : colors.danger }]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { paddingBottom: bottomInset + spacing.sm, backgroundColor: isOnline ? colors.toastFill : colors.danger },
+      ]}
+    >
       <Icon name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'} size={18} color="onBrand" />
-      <AppText variant="label" color="onBrand" style={layout.fill}>
+      <AppText variant="label" color="onBrand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={layout.fill}>
         {t(`common.sync.${connection}`)}
       </AppText>
       {hasPendingOps && (
-        <AppText variant="label" color="onBrand">
+        <AppText variant="label" color="onBrand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('common.sync.pending', { count: pendingCount })}
         </AppText>
       )}
@@ -50,5 +56,5 @@ export function SyncBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { ...layout.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  banner: { ...layout.row, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

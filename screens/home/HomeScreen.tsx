@@ -1,26 +1,25 @@
-import { useTranslation } from 'react-i18next';
-
 import { ScrollBody } from '../../components/ScrollBody';
 import { UpcomingEvents } from '../calendar/UpcomingEvents';
-import { Screen } from '../frame/Screen';
-import { ShoppingSummary } from '../shopping/ShoppingSummary';
+import { ScreenFrame } from '../frame/ScreenFrame';
 import { ReminderQuestionCard } from '../notifications/ReminderQuestionCard';
+import { ShoppingSummary } from '../shopping/ShoppingSummary';
 import { FirstSteps } from './FirstSteps';
-import { HomeHero } from './HomeHero';
+import { Greeting } from './Greeting';
+import { MemberDays } from './MemberDays';
 import { MyDay } from './MyDay';
 
 export default function HomeScreen() {
-  const { t } = useTranslation();
   return (
-    <Screen emoji="🏠" title={t('home.title')}>
+    <ScreenFrame>
       <ScrollBody>
-        <HomeHero />
-        <ReminderQuestionCard />
+        <Greeting />
         <MyDay />
+        <ReminderQuestionCard />
         <FirstSteps />
         <UpcomingEvents />
         <ShoppingSummary />
+        <MemberDays />
       </ScrollBody>
-    </Screen>
+    </ScreenFrame>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { SectionBand } from '../../components/SectionBand';
+import { SectionHeading } from '../../components/SectionHeading';
 import { layout } from '../../constants/layout';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
@@ -14,7 +14,7 @@ import { useTasks } from '../../hooks/useTasks';
 import { TaskCard } from '../tasks/TaskCard';
 import { buildDateSections } from '../tasks/taskSections';
 
-const MAX_SHOWN_TASK_COUNT = 4;
+const MAX_SHOWN_TASK_COUNT = 3;
 
 /** The signed-in member's overdue tasks, and those due today. */
 export function MyDay() {
@@ -42,11 +42,11 @@ export function MyDay() {
       </ListGroup>
     );
   }
-  return sections.map(({ key, tasks: sectionTasks, ...band }) => (
+  return sections.map(({ key, tasks: sectionTasks, title }) => (
     <View key={key} style={layout.column}>
-      <SectionBand {...band} count={sectionTasks.length} />
+      <SectionHeading title={title} />
       {sectionTasks.slice(0, MAX_SHOWN_TASK_COUNT).map((task) => (
-        <TaskCard key={task.id} task={task} now={now} />
+        <TaskCard key={task.id} task={task} now={now} isCompact />
       ))}
       {sectionTasks.length > MAX_SHOWN_TASK_COUNT && (
         <Button

@@ -122,7 +122,7 @@ export default function TaskHistoryScreen({ route }: StaticScreenProps<{ taskId:
       action={
         canEdit && (
           <IconButton
-            icon="pencil"
+            icon="create-outline"
             label={t('tasks.editor.editTitle')}
             onPress={() => navigation.navigate('TaskEditor', { taskId })}
           />

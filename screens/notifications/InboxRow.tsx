@@ -39,11 +39,13 @@ export function InboxRow({ entry, isNew, now }: { entry: InboxEntry; isNew: bool
             {title}
           </AppText>
           <AppText variant="caption">{body}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {formatDayAndTime(entry.at, now)}
-          </AppText>
+          <View style={styles.footer}>
+            <AppText variant="caption" color="secondaryText">
+              {formatDayAndTime(entry.at, now)}
+            </AppText>
+            {isNew && <Tag tone="accent" label={t('reminders.inbox.new')} />}
+          </View>
         </View>
-        {isNew && <Tag tone="accent" label={t('reminders.inbox.new')} />}
       </Card>
     </Touchable>
   );
@@ -51,5 +53,6 @@ export function InboxRow({ entry, isNew, now }: { entry: InboxEntry; isNew: bool
 
 const styles = StyleSheet.create({
   row: { marginTop: spacing.sm },
+  footer: { ...layout.wrappingRow, justifyContent: 'space-between' },
   card: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.md },
 });

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Logo } from '../../components/Logo';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../constants/layout';
-import { radii, spacing, type Colors } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
 interface OnboardingFrameProps {
@@ -31,7 +31,14 @@ export function OnboardingFrame({ title, subtitle, footerLinks, children }: Prop
       >
         <View style={styles.heading}>
           <Logo size={80} />
-          <AppText role="heading" aria-level={1} variant="greeting" color="onBrand" align="center">
+          <AppText
+            role="heading"
+            aria-level={1}
+            variant="greeting"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            color="onBrand"
+            align="center"
+          >
             {title}
           </AppText>
           <AppText color="onBrandMuted" align="center">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
-import { SlowCallOverlay } from '../../components/SlowCallOverlay';
+import { useSlowCallOverlay } from '../../components/SlowCallOverlay';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { DomainError } from '../../domain/errors';
@@ -28,6 +28,7 @@ export default function RecipeImportScreen({ route }: StaticScreenProps<{ url?: 
   const { createRecipe } = useRecipeActions();
   const { previewRequest, saveRequest } = useRecipeImport(() => navigate('Premium', { feature: 'recipeImports' }));
   const { data: preview, error: previewError } = previewRequest;
+  useSlowCallOverlay(saveRequest.isPending);
 
   async function savePreview(fields: RecipeFields, image: string | null): Promise<boolean> {
     try {
@@ -48,9 +49,7 @@ export default function RecipeImportScreen({ route }: StaticScreenProps<{ url?: 
         photoSource={preview.image ? { uri: `data:image/jpeg;base64,${preview.image}` } : undefined}
         saveError={saveRequest.error ? describeError(saveRequest.error) : undefined}
         onSave={(fields, isPhotoRemoved) => savePreview(fields, isPhotoRemoved ? null : preview.image)}
-      >
-        {saveRequest.isPending && <SlowCallOverlay />}
-      </RecipeForm>
+      />
     );
   }
   if (previewError instanceof DomainError && previewError.status === 422) {

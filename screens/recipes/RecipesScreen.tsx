@@ -2,30 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { Toolbar } from '../../components/Toolbar';
 import { layout } from '../../constants/layout';
-import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { isAdult } from '../../domain/households/roles';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { useRecipeSearch } from '../../hooks/useRecipes';
 import { Screen } from '../frame/Screen';
 import { CARD_MARGIN, RecipeCard } from './RecipeCard';
 
-const MIN_COLUMN_WIDTH = 160;
-
 export default function RecipesScreen() {
   const { navigate } = useNavigation();
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useColumnCount();
   const canEdit = isAdult(useCurrentMember());
   const [query, setQuery] = useState('');
   const { matches, totalCount } = useRecipeSearch(useDeferredValue(query));
-  const columnCount = Math.max(1, Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * fontScale)));
 
   const openNewRecipe = () => navigate('NewRecipe');
   const emptyState =
@@ -48,16 +46,11 @@ export default function RecipesScreen() {
   return (
     <Screen emoji="🍽️" title={t('recipes.title')}>
       <Toolbar>
-        <TextField
-          isLabelHidden
+        <SearchField
           label={t('recipes.search')}
           placeholder={t('recipes.searchPlaceholder')}
           value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
-          style={layout.fill}
+          onChange={setQuery}
         />
         {canEdit && <IconButton isFilled icon="add" label={t('recipes.add.title')} onPress={openNewRecipe} />}
       </Toolbar>

@@ -64,7 +64,7 @@ export function ShoppingItemRow({ itemId, layoutHold }: ShoppingItemRowProps) {
         onPress={toggleDone}
         style={styles.body}
       >
-        <CheckCircle isChecked={done} size={30} />
+        <CheckCircle isChecked={done} />
         <View style={layout.fill}>
           <View style={styles.title}>
             <AppText
@@ -103,13 +103,13 @@ export function ShoppingItemRow({ itemId, layoutHold }: ShoppingItemRowProps) {
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm, paddingRight: spacing.xs },
+    card: { flexDirection: 'row', alignItems: 'center', marginBottom: 6, paddingRight: spacing.xs },
     doneCard: { backgroundColor: colors.successFill },
     body: {
       ...layout.row,
       flex: 1,
       gap: spacing.md,
-      minHeight: 60,
+      minHeight: 50,
       paddingLeft: spacing.md,
       paddingVertical: spacing.sm,
     },

@@ -21,7 +21,7 @@ export default function HandOverScreen({ route }: StaticScreenProps<{ taskId: st
   const [task] = useState(useLiveTask(route.params.taskId));
 
   function handOverTo(member: Member) {
-    if (!task || !navigation.isFocused()) return;
+    if (!task) return;
     navigation.goBack();
     void handOverTask(task, member);
   }

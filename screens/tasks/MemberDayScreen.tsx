@@ -1,8 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -15,15 +14,13 @@ import { spacing } from '../../constants/theme';
 import { isAdult } from '../../domain/households/roles';
 import type { Member } from '../../domain/households/types';
 import type { DayItem } from '../../domain/tasks/memberDay';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
 import { useRow } from '../../hooks/useRows';
 import { useDayItems, useTasks } from '../../hooks/useTasks';
 import { Screen } from '../frame/Screen';
 import { DayTile } from './DayTile';
-
-const MIN_TILE_WIDTH = 160;
-const MAX_COLUMN_COUNT = 3;
 
 function DayProgress({ member, items }: { member: Member; items: DayItem[] }) {
   const { t } = useTranslation();
@@ -51,7 +48,7 @@ export default function MemberDayScreen({ route }: StaticScreenProps<{ memberId:
   const { memberId } = route.params;
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useColumnCount();
   const member = useRow('members', memberId);
   const canAdd = isAdult(useCurrentMember());
   const items = useDayItems(useTasks(), memberId);
@@ -78,7 +75,7 @@ export default function MemberDayScreen({ route }: StaticScreenProps<{ memberId:
     >
       <FlashList
         data={items}
-        numColumns={clamp(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), 1, MAX_COLUMN_COUNT)}
+        numColumns={columnCount}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <DayTile item={item} member={member} now={now} />}
         ListHeaderComponent={items.length > 0 ? <DayProgress member={member} items={items} /> : null}

@@ -36,8 +36,6 @@ function SnoozeSheet({ task }: { task: Task }) {
   const isCustomDatePast = customDate !== null && customDate.toISOString() <= now;
 
   function closeAndRun(action: () => Promise<boolean>) {
-    // A second tap can land while the sheet closes.
-    if (!navigation.isFocused()) return;
     navigation.goBack();
     void action();
   }

@@ -4,40 +4,42 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { CheckCircle } from '../../components/CheckCircle';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../constants/layout';
-import { MIN_TOUCH_SIZE, radii, spacing, type Colors } from '../../constants/theme';
+import { spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
-import { isAdult } from '../../domain/households/roles';
 import { canChangeStatus } from '../../domain/tasks/permissions';
 import type { Task } from '../../domain/tasks/types';
 import { useCompleteTask } from '../../hooks/useCompleteTask';
 import { useCurrentMember, useMemberProfile } from '../../hooks/useHousehold';
-import { useRowSelector } from '../../hooks/useRows';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { AssigneeAvatar } from './AssigneeAvatar';
 import { DeliveryMark } from './DeliveryMark';
 import { TaskTags } from './TaskTags';
 
-export const TaskCard = memo(function TaskCard({ task, now }: { task: Task; now: string }) {
+interface TaskCardProps {
+  task: Task;
+  now: string;
+  /** Leaves out the assignee, for a summary of the viewer's own tasks. */
+  isCompact?: boolean;
+}
+
+export const TaskCard = memo(function TaskCard({ task, now, isCompact }: TaskCardProps) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { reopenTask } = useTaskActions();
   const { anchorRef, isCompleting, completeWithFeedback } = useCompleteTask(task);
   const viewer = useCurrentMember();
-  const hasOtherMembers = useRowSelector((rows) => rows.getTable('members').size > 1);
   const assignee = useMemberProfile(task.assignee_id);
   const canChange = canChangeStatus(viewer, task);
   const isSwiping = useRef(false);
   const isDone = task.status === 'done';
   const isChecked = isDone || isCompleting;
-  const canHandOver = isAdult(viewer) && hasOtherMembers && !isDone;
   const { id: taskId, title } = task;
 
   function openEditor() {
@@ -68,7 +70,10 @@ export const TaskCard = memo(function TaskCard({ task, now }: { task: Task; now:
           <CheckCircle isChecked={isChecked} />
         </Touchable>
       )}
-      <Touchable onPress={openEditor} style={[styles.body, !canChange && styles.bodyWithoutCheckbox]}>
+      <Touchable
+        onPress={openEditor}
+        style={[styles.body, isCompact && styles.compactBody, !canChange && styles.bodyWithoutCheckbox]}
+      >
         <AppText
           variant="rowTitle"
           color={isChecked ? 'secondaryText' : 'text'}
@@ -78,30 +83,17 @@ export const TaskCard = memo(function TaskCard({ task, now }: { task: Task; now:
           {title}
         </AppText>
         <TaskTags task={task} now={now} />
-        <View style={styles.assignee}>
-          <AppText variant="caption" color="secondaryText" numberOfLines={1} style={layout.shrink}>
-            {assignee.display_name}
-          </AppText>
-          <DeliveryMark task={task} />
-        </View>
-      </Touchable>
-      <View style={styles.actions}>
-        {canHandOver ? (
-          <Touchable
-            aria-label={t('tasks.handOverNamed', { title })}
-            onPress={() => navigation.navigate('HandOver', { taskId })}
-            style={styles.avatar}
-          >
-            <Avatar member={assignee} size={32} />
-            <View style={styles.handOverBadge}>
-              <Icon name="swap-horizontal" size={12} color="accent" />
-            </View>
-          </Touchable>
-        ) : (
-          <View style={styles.avatar}>
-            <Avatar member={assignee} size={32} />
+        {!isCompact && (
+          <View style={styles.assignee}>
+            <AppText variant="caption" color="secondaryText" numberOfLines={1} style={layout.shrink}>
+              {assignee.display_name}
+            </AppText>
+            <DeliveryMark task={task} />
           </View>
         )}
+      </Touchable>
+      <View>
+        {!isCompact && <AssigneeAvatar task={task} />}
         {canChange && !isDone && (
           <IconButton
             icon="alarm-outline"
@@ -135,18 +127,9 @@ function createStyles(colors: Colors) {
     strip: { width: 4, alignSelf: 'stretch' },
     checkbox: { width: 50, alignItems: 'center', alignSelf: 'stretch' },
     body: { flex: 1, gap: 6, paddingVertical: spacing.md },
+    compactBody: { gap: spacing.xs, paddingVertical: 10 },
     bodyWithoutCheckbox: { paddingHorizontal: spacing.md },
     doneTitle: { textDecorationLine: 'line-through' },
     assignee: { ...layout.wrappingRow, rowGap: 0 },
-    actions: { paddingTop: spacing.xs },
-    avatar: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-    handOverBadge: {
-      position: 'absolute',
-      right: 1,
-      bottom: 1,
-      padding: 2,
-      borderRadius: radii.round,
-      backgroundColor: colors.accentFill,
-    },
   });
 }

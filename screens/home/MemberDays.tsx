@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { ListGroup } from '../../components/ListGroup';
 import { Touchable } from '../../components/Touchable';
+import { spacing } from '../../constants/theme';
 import type { Member } from '../../domain/households/types';
 import type { Task } from '../../domain/tasks/types';
-import { useDayItems } from '../../hooks/useTasks';
+import { useMembers } from '../../hooks/useHousehold';
+import { useDayItems, useTasks } from '../../hooks/useTasks';
 
-const WIDTH = 58;
+const MEMBER_WIDTH = 64;
 
 /** A member and how their day stands. It opens that day. */
-export function HeroMember({ member, tasks }: { member: Member; tasks: Task[] }) {
+function MemberDay({ member, tasks }: { member: Member; tasks: Task[] }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
@@ -25,7 +28,7 @@ export function HeroMember({ member, tasks }: { member: Member; tasks: Task[] })
     <Touchable
       aria-label={t('home.day.label', { name: member.display_name, summary })}
       onPress={() => navigation.navigate('MemberDay', { memberId: member.id })}
-      style={[styles.member, { width: WIDTH * fontScale }]}
+      style={[styles.member, { width: MEMBER_WIDTH * fontScale }]}
     >
       <Avatar member={member} size={44} />
       <AppText variant="label" numberOfLines={1}>
@@ -38,4 +41,31 @@ export function HeroMember({ member, tasks }: { member: Member; tasks: Task[] })
   );
 }
 
-const styles = StyleSheet.create({ member: { alignItems: 'center', justifyContent: 'flex-start', gap: 2 } });
+export function MemberDays() {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const tasks = useTasks();
+
+  if (members.length === 1) return null;
+  return (
+    <ListGroup title={t('home.day.title')}>
+      <View style={styles.members}>
+        {members.map((member) => (
+          <MemberDay key={member.id} member={member} tasks={tasks} />
+        ))}
+      </View>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  members: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    rowGap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  member: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
+});
