@@ -57,7 +57,7 @@ export function RecurrenceField({ value, onChange }: RecurrenceFieldProps) {
             value: weekday,
             label: formatWeekday(weekday),
             accessibilityLabel: formatWeekday(weekday, 'long'),
-isCompact: true,
+            isCompact: true,
           }))}
           value={rule.weekdays}
           onChange={(weekdays) => onChange(formatRecurrenceRule({ ...rule, weekdays }))}

@@ -1,5 +1,5 @@
 // Saves every screen of the tours in test/browser/tours to screenshots/, with contact sheets.
-// Usage: npm run screenshots -- [tour ...] [--theme light] [--width 390]
+// Usage: npm run screenshots -- [tour ...] [--theme light] [--width 390] [--text-scale 2]
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -9,17 +9,24 @@ import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { exportWebBuild, getChromiumLaunchOptions, PROJECT_DIRECTORY } from '../dev/webBuild';
+import { listLayoutProblems } from '../test/browser/support/layoutAudit';
 import { Phone } from '../test/browser/support/phone';
-import { listTours, waitForStableScreen, type Tour } from '../test/browser/support/tour';
+import { DEVICES, listTours, waitForStableScreen, type Tour } from '../test/browser/support/tour';
 import { startTestServer, type TestServer } from '../test/support/testServer';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
-const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 568, 390: 844, 820: 1180 };
 const CONTACT_SHEET_WIDTH = 2000;
 
 interface Variant {
   colorScheme: 'light' | 'dark';
   width: number;
+  textScale: number;
+}
+
+function findDevice(width: number) {
+  const device = Object.values(DEVICES).find(({ viewport }) => viewport.width === width);
+  if (!device) throw new Error(`--width must be one of ${Object.keys(DEVICES).join(', ')}`);
+  return device;
 }
 
 async function saveContactSheets(imagePaths: string[], imageWidth: number, pathPrefix: string): Promise<void> {
@@ -38,25 +45,31 @@ async function captureTour(
   browser: Browser,
   server: TestServer,
   tour: Tour,
-  { colorScheme, width }: Variant,
+  { colorScheme, width, textScale }: Variant,
 ): Promise<void> {
-  const variantName = `${colorScheme}-${width}`;
-  const viewport = { width, height: HEIGHTS_BY_WIDTH[width] ?? 844 };
+  const variantName = `${colorScheme}-${width}${textScale === 1 ? '' : `-text-${textScale}x`}`;
   const phones: Phone[] = [];
   const imagePaths: string[] = [];
   try {
     await tour.runTour({
       server,
       async openPhone(options) {
-        const phone = await Phone.open(browser, server.url, { ...options, colorScheme, viewport });
+        const phone = await Phone.open(browser, server.url, {
+          ...options,
+          ...findDevice(width),
+          colorScheme,
+          reducedMotion: 'reduce',
+          deviceState: { ...options?.deviceState, fontScale: textScale },
+        });
         phones.push(phone);
         return phone;
       },
-      async capture(phone, name) {
+      async capture(phone, name, options) {
         const imagePath = path.join(OUTPUT_DIRECTORY, variantName, `${tour.name}-${name}.png`);
         await waitForStableScreen(phone);
         await phone.page.screenshot({ path: imagePath });
         imagePaths.push(imagePath);
+        for (const problem of await listLayoutProblems(phone.page, options)) console.warn(`${imagePath}: ${problem}`);
       },
     });
   } finally {
@@ -70,12 +83,19 @@ async function main(): Promise<void> {
     allowPositionals: true,
     options: {
       theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
-      width: { type: 'string', multiple: true, default: Object.keys(HEIGHTS_BY_WIDTH) },
+      width: { type: 'string', multiple: true, default: Object.keys(DEVICES) },
+      'text-scale': { type: 'string', default: '1' },
     },
   });
   const tours = listTours().filter((tour) => tourNames.length === 0 || tourNames.includes(tour.name));
+  const textScale = Number(values['text-scale']);
+  if (!(textScale > 0)) throw new Error('--text-scale must be a positive number');
   const variants = values.theme.flatMap((theme) =>
-    values.width.map((width): Variant => ({ colorScheme: theme === 'dark' ? 'dark' : 'light', width: Number(width) })),
+    values.width.map((width): Variant => ({
+      colorScheme: theme === 'dark' ? 'dark' : 'light',
+      width: Number(width),
+      textScale,
+    })),
   );
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
@@ -84,7 +104,7 @@ async function main(): Promise<void> {
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     for (const tour of tours) {
-      for (const variant of variants) await captureTour(browser, server, tour, variant);
+      await Promise.all(variants.map((variant) => captureTour(browser, server, tour, variant)));
     }
   } finally {
     await browser.close();

@@ -14,6 +14,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   deviceState?: Record<string, unknown>;
   /** Installs Playwright's clock at this time. It keeps running, and `page.clock` can move it. */
   time?: string;
+  /** The heights of the status bar and the home bar. */
+  insets?: { top: number; bottom: number };
 }
 
 /** Playwright's fake `Date` constructs a plain Date even for a subclass, which would make `UTCDate` read local time. */
@@ -38,7 +40,7 @@ export class Phone {
   }
 
   static async open(browser: Browser, apiUrl: string, options: PhoneOptions = {}): Promise<Phone> {
-    const { user, path = '/', deviceState = {}, time, ...contextOptions } = options;
+    const { user, path = '/', deviceState = {}, time, insets, ...contextOptions } = options;
     const network = await startPhoneNetwork(apiUrl);
     const localStorage = Object.entries(deviceState).map(([name, value]) => ({
       name: `dev/${name}`,
@@ -62,6 +64,10 @@ export class Phone {
       await context.addInitScript(restoreDateSubclassing);
     }
     const phone = new Phone(await context.newPage(), network);
+    if (insets) {
+      const devTools = await context.newCDPSession(phone.page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    }
     await phone.page.goto(network.url + path);
     return phone;
   }

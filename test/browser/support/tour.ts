@@ -7,11 +7,16 @@ import { seedDemoContent } from '../../../dev/demo/seed';
 import type { TestServer } from '../../support/testServer';
 import type { Phone, PhoneOptions } from './phone';
 
+export interface CaptureOptions {
+  /** Names of controls that may be under 44 points, because another view offers the same ones at full size. */
+  compactControls?: RegExp;
+}
+
 export interface TourContext {
   server: TestServer;
   openPhone(options?: PhoneOptions): Promise<Phone>;
   /** Marks a screen or sheet: the screenshot command saves it, and the accessibility test audits it. */
-  capture(phone: Phone, name: string): Promise<void>;
+  capture(phone: Phone, name: string, options?: CaptureOptions): Promise<void>;
 }
 
 /** A walk through every screen, sheet and state of one area. Each file in `tours/` exports one. */
@@ -21,7 +26,14 @@ export interface Tour {
 }
 
 const TOURS_DIRECTORY = path.join(__dirname, '..', 'tours');
-const TRANSITION_MS = 450;
+const QUIET_PERIOD_MS = 200;
+
+/** A small phone, a phone with a notch and a home bar, and a tablet. */
+export const DEVICES = {
+  320: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  390: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  820: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+};
 
 export function listTours(): Tour[] {
   const loadModule = createRequire(__filename);
@@ -37,8 +49,15 @@ export async function createDemoFamily(server: TestServer): Promise<DemoFamily> 
   return family;
 }
 
+/** Waits until the DOM stops changing. Open the phone with reduced motion, since a CSS animation changes no node. */
 export async function waitForStableScreen({ page }: Phone): Promise<void> {
   await page.getByRole('heading').first().waitFor();
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
-  await page.waitForTimeout(TRANSITION_MS);
+  await page.evaluate(async (quietPeriodMs) => {
+    let previousHtml;
+    while (previousHtml !== document.body.innerHTML) {
+      previousHtml = document.body.innerHTML;
+      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), quietPeriodMs));
+    }
+  }, QUIET_PERIOD_MS);
 }

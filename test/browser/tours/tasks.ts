@@ -78,6 +78,13 @@ async function tourNewHousehold({ server, openPhone, capture }: TourContext) {
   await phone.openTab('Tasks');
   await phone.openTab('By date');
   await capture(phone, 'delivery-long-names');
+
+  await owner.applyOps([
+    buildUpdate('households', owner.householdId, { name: 'The Featherstonehaugh and Wolstenholme Family' }),
+  ]);
+  const childPhone = await openPhone({ user: child });
+  await childPhone.getText(LONG_TITLE).waitFor();
+  await capture(childPhone, 'home-long-names');
 }
 
 export async function runTour(context: TourContext) {
