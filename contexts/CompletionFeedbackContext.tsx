@@ -1,37 +1,39 @@
-import { useCallback, useMemo, useState, type PropsWithChildren } from 'react';
+import { useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 
 import { COMPLETION_FEEDBACK_MS, CompletionPill, type CompletionPillProps } from '../components/CompletionPill';
 import type { Task } from '../domain/tasks/types';
+import { Observable } from '../lib/observable';
 import { createRequiredContext } from './createRequiredContext';
 
 type Pill = CompletionPillProps & { taskId: string };
 
-interface CompletionFeedback {
-  /** Tasks that were just ticked, as they were before. Lists show these, so no row moves under a second tap. */
-  heldTasks: Task[];
-  holdTask(task: Task): void;
-  showPill(pill: Pill): void;
+/** Adds `item` until the feedback ends. */
+function addExpiringItem<Item>(items: Observable<Item[]>, item: Item): void {
+  items.setValue([...items.getValue(), item]);
+  setTimeout(() => items.setValue(items.getValue().filter((other) => other !== item)), COMPLETION_FEEDBACK_MS);
+}
+
+/** The context's value never changes, so that completing one task does not render every card. */
+function createCompletionFeedback() {
+  const heldTasks = new Observable<Task[]>([]);
+  const pills = new Observable<Pill[]>([]);
+  return {
+    /** Tasks that were just ticked, as they were before. Lists show these, so no row moves under a second tap. */
+    heldTasks,
+    pills,
+    holdTask: (task: Task) => addExpiringItem(heldTasks, task),
+    showPill: (pill: Pill) => addExpiringItem(pills, pill),
+  };
 }
 
 const [CompletionFeedbackContext, useCompletionFeedback] =
-  createRequiredContext<CompletionFeedback>('CompletionFeedbackContext');
+  createRequiredContext<ReturnType<typeof createCompletionFeedback>>('CompletionFeedbackContext');
 export { useCompletionFeedback };
-
-/** A list whose items each leave when the feedback ends. */
-function useExpiringItems<Item>() {
-  const [items, setItems] = useState<Item[]>([]);
-  const addItem = useCallback((item: Item) => {
-    setItems((current) => [...current, item]);
-    setTimeout(() => setItems((current) => current.filter((other) => other !== item)), COMPLETION_FEEDBACK_MS);
-  }, []);
-  return [items, addItem] as const;
-}
 
 /** Draws the pill above every screen, because a card would clip it. */
 export function CompletionFeedbackProvider({ children }: PropsWithChildren) {
-  const [heldTasks, holdTask] = useExpiringItems<Task>();
-  const [pills, showPill] = useExpiringItems<Pill>();
-  const feedback = useMemo(() => ({ heldTasks, holdTask, showPill }), [heldTasks, holdTask, showPill]);
+  const [feedback] = useState(createCompletionFeedback);
+  const pills = useSyncExternalStore(feedback.pills.subscribe, feedback.pills.getValue);
   return (
     <CompletionFeedbackContext value={feedback}>
       {children}

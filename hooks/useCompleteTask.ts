@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
@@ -16,7 +16,9 @@ export function useCompleteTask(task: Task) {
   const { heldTasks, holdTask, showPill } = useCompletionFeedback();
   const { color } = useMemberProfile(task.assignee_id);
   const anchorRef = useRef<View>(null);
-  const isCompleting = heldTasks.some(({ id }) => id === task.id);
+  const isCompleting = useSyncExternalStore(heldTasks.subscribe, () =>
+    heldTasks.getValue().some(({ id }) => id === task.id),
+  );
 
   function completeWithFeedback(details?: CompletionDetails): void {
     if (isCompleting) return;

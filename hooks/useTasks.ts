@@ -10,12 +10,13 @@ import { listDayItems, type DayItem } from '../domain/tasks/memberDay';
 import type { Task } from '../domain/tasks/types';
 import { getDeviceTimeZone } from '../lib/device/locale';
 import { useNow } from './useNow';
+import { useObservable } from './useObservable';
 import { useRow, useRows, useRowSelector } from './useRows';
 
 /** The tasks that are not deleted, soonest first. One that was just ticked keeps its index until its feedback ends. */
 export function useTasks(): Task[] {
   const tasks = useRows('tasks');
-  const { heldTasks } = useCompletionFeedback();
+  const heldTasks = useObservable(useCompletionFeedback().heldTasks);
   return useMemo(
     () => sortTasks(tasks.filter(isLive).map((task) => heldTasks.find(({ id }) => id === task.id) ?? task)),
     [tasks, heldTasks],

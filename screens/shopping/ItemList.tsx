@@ -68,15 +68,10 @@ const EntryView = memo(function EntryView({ entry, layoutHold }: { entry: ListEn
   }
 }, isEqual);
 
-/** While a finger is on the list, and briefly after, rows show their changes but keep their positions. */
-export function ItemList() {
+const EntryList = memo(function EntryList({ entries, layoutHold }: { entries: ListEntry[]; layoutHold: HoldControls }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const canChangeAisles = isAdult(useCurrentMember());
-  const items = useShoppingItems();
-  const aisles = useAisles();
-  const currentEntries = useMemo(() => buildListEntries(items, aisles), [items, aisles]);
-  const [entries, layoutHold] = useHeldValue(currentEntries, LAYOUT_RELEASE_DELAY_MS);
   const renderEntry = useCallback(
     ({ item }: { item: ListEntry }) => <EntryView entry={item} layoutHold={layoutHold} />,
     [layoutHold],
@@ -108,6 +103,19 @@ export function ItemList() {
       contentContainerStyle={CONTENT_STYLE}
     />
   );
+});
+
+/**
+ * While a finger is on the list, and briefly after, rows show their changes but keep their positions.
+ * So a tick neither sorts the items nor renders the list before it is painted.
+ */
+export function ItemList() {
+  const items = useShoppingItems();
+  const aisles = useAisles();
+  const currentList = useMemo(() => ({ items, aisles }), [items, aisles]);
+  const [heldList, layoutHold] = useHeldValue(currentList, LAYOUT_RELEASE_DELAY_MS);
+  const entries = useMemo(() => buildListEntries(heldList.items, heldList.aisles), [heldList]);
+  return <EntryList entries={entries} layoutHold={layoutHold} />;
 }
 
 const CONTENT_STYLE = { ...layout.listContent, paddingTop: 0 };
