@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { TABLE_NAMES } from '../../domain/sync/tables';
 import { wakeSnoozedTasks } from '../../domain/tasks/snooze';
@@ -37,17 +37,21 @@ function insertTask(fields = {}) {
     .row;
 }
 
-beforeEach(async () => {
-  ({ store, owner, adult } = createMemoryHousehold());
-  notifications = new MemoryNotifications();
-  scheduler = new ReminderScheduler({
+function createScheduler(getSnapshot) {
+  return new ReminderScheduler({
     notifications,
     storage: new MemoryStorage(),
     keyPrefix: '',
     memberId: adult.memberId,
-    getRows,
+    getRows: getSnapshot,
     getNow: () => now,
   });
+}
+
+beforeEach(async () => {
+  ({ store, owner, adult } = createMemoryHousehold());
+  notifications = new MemoryNotifications();
+  scheduler = createScheduler(getRows);
   await advanceTo('03-01 12:00');
 });
 
@@ -156,4 +160,50 @@ test.each([
   await advanceTo('03-01 18:01');
 
   expect(await notifications.listPresented()).toHaveLength(expectedCount);
+});
+
+describe('reconcileIfStale', () => {
+  let rows;
+
+  function writeRow(table, row) {
+    rows = rows.withWrites([{ table, id: row.id, row }]);
+  }
+
+  // The reminder is removed from the system, so it returns only if the scheduler runs again.
+  beforeEach(async () => {
+    insertTask();
+    rows = getRows();
+    scheduler = createScheduler(() => rows);
+    await scheduler.reconcile();
+    notifications.scheduled.clear();
+  });
+
+  test('does not run after a change to the shopping list', async () => {
+    writeRow('shopping_items', { id: 'milk' });
+    await scheduler.reconcileIfStale();
+
+    expect(notifications.scheduled.size).toBe(0);
+  });
+
+  test('runs after a change to the tasks', async () => {
+    writeRow('tasks', insertTask());
+    await scheduler.reconcileIfStale();
+
+    expect(notifications.scheduled.size).toBe(2);
+  });
+
+  test('runs in the next minute', async () => {
+    now = parseNewYorkTime('03-01 12:01');
+    await scheduler.reconcileIfStale();
+
+    expect(notifications.scheduled.size).toBe(1);
+  });
+
+  test('runs after a run that failed', async () => {
+    vi.spyOn(notifications, 'schedule').mockRejectedValueOnce(new Error('Scheduling failed'));
+    await expect(scheduler.reconcile()).rejects.toThrow('Scheduling failed');
+    await scheduler.reconcileIfStale();
+
+    expect(notifications.scheduled.size).toBe(1);
+  });
 });

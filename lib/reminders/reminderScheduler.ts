@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { millisecondsInDay } from 'date-fns/constants';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { differenceBy, isEqual, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -26,6 +27,12 @@ const issuedSchema = z.array(z.object({ id: z.string(), at: z.string() }));
 // Reminders that rang and then left the plan are remembered, because Undo can bring their task back.
 const MAX_RUNG_HISTORY_COUNT = 200;
 
+const SOURCE_TABLES = ['tasks', 'members', 'households', 'inbox_notices'] as const;
+
+export function affectsReminders(before: TableSnapshot, after: TableSnapshot): boolean {
+  return SOURCE_TABLES.some((table) => before.getTable(table) !== after.getTable(table));
+}
+
 /** Whether the occurrence was finished, moved, handed over or snoozed after the notification rang. */
 function isOutdated({ occurrence, at }: LocalNotification, rows: TableSnapshot, memberId: string): boolean {
   if (!occurrence) return false;
@@ -37,6 +44,8 @@ function isOutdated({ occurrence, at }: LocalNotification, rows: TableSnapshot, 
 export class ReminderScheduler {
   private readonly mutex = new Mutex();
   private readonly storageKey: string;
+  /** The input of the latest run, if that run finished. */
+  private lastRun: { rows: TableSnapshot; now: string } | undefined;
   private isClosed = false;
 
   constructor(private readonly options: ReminderSchedulerOptions) {
@@ -47,6 +56,7 @@ export class ReminderScheduler {
     return this.mutex.runExclusive(async () => {
       const { notifications, memberId, getRows, getNow } = this.options;
       const rows = getRows();
+      this.lastRun = undefined;
       const member = rows.get('members', memberId);
       const household = member && rows.get('households', member.household_id);
       if (this.isClosed || !member || !household) return;
@@ -70,7 +80,16 @@ export class ReminderScheduler {
       await this.dismiss(presented.filter((notification) => isOutdated(notification, rows, memberId)));
       const late = await this.recordIssued(past, upcoming, now);
       for (const notification of canRing ? late : []) await notifications.schedule(notification);
+      this.lastRun = { rows, now };
     });
+  }
+
+  /** Spares a run of shopping ticks from planning every reminder after each one. */
+  async reconcileIfStale(): Promise<void> {
+    const { getRows, getNow } = this.options;
+    const { lastRun } = this;
+    const isFresh = lastRun && isSameMinute(lastRun.now, getNow()) && !affectsReminders(lastRun.rows, getRows());
+    if (!isFresh) await this.reconcile();
   }
 
   /** Cancels and dismisses every reminder, and schedules no more. */

@@ -1,7 +1,7 @@
 import type { OpDraft } from '../../domain/sync/protocol';
 import type { ApiClient } from '../api/apiClient';
 import { DeviceCalendarSync } from '../calendars/deviceCalendarSync';
-import { ReminderScheduler } from '../reminders/reminderScheduler';
+import { affectsReminders, ReminderScheduler } from '../reminders/reminderScheduler';
 import { sendNewReminders } from '../reminders/sendNewReminders';
 import { reportError } from '../reportError';
 import type { Services } from '../services';
@@ -47,7 +47,7 @@ export class HouseholdSession {
       getRows: client.replica.rows.getValue,
       getNow: () => new Date().toISOString(),
     });
-    this.loop = new SyncLoop(client, () => this.refreshReminders());
+    this.loop = new SyncLoop(client, () => this.reminders.reconcileIfStale().catch(reportError));
   }
 
   static async open(options: HouseholdSessionOptions): Promise<HouseholdSession> {
@@ -70,10 +70,7 @@ export class HouseholdSession {
     const before = replica.rows.getValue();
     const action = await replica.commit(drafts);
     const after = replica.rows.getValue();
-    const affectsReminders = (['tasks', 'members', 'households'] as const).some(
-      (table) => before.getTable(table) !== after.getTable(table),
-    );
-    if (affectsReminders) {
+    if (affectsReminders(before, after)) {
       const { pushGateway } = this.services;
       this.refreshReminders()
         .then(() => pushGateway && sendNewReminders(pushGateway, before, after, new Date().toISOString()))
