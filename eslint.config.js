@@ -21,6 +21,7 @@ const importZones = [
 const HERMES_MESSAGE = 'Hermes does not provide it, so it throws on a phone.';
 const HERMES_MISSING_PROPERTIES = [
   { property: 'toSorted' },
+  { property: 'throwIfAborted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
@@ -73,7 +74,7 @@ module.exports = defineConfig([
     files: [...APP_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`), ...APP_ENTRY_FILES],
     ignores: ['**/*.test.*'],
     rules: {
-      'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
+      'no-restricted-globals': ['error', ...['Buffer', 'crypto'].map((name) => ({ name, message: HERMES_MESSAGE }))],
       'no-restricted-properties': [
         'error',
         ...HERMES_MISSING_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),

@@ -20,6 +20,7 @@ import { normalizeTimes } from '../../domain/calendars/importedEvents';
 import type { EventTimes, TimeWindow } from '../../domain/calendars/types';
 import type { DeviceCalendar, DeviceCalendars, DeviceEvent, DeviceEventDetails } from '../calendars/deviceCalendars';
 import { createAllDayTimes, getDateSpan } from '../calendars/localDates';
+import { toPermissionStatus } from './permission';
 
 const PRIVATE_ACCESS_LEVELS: unknown[] = [EventAccessLevel.PRIVATE, EventAccessLevel.CONFIDENTIAL];
 
@@ -102,7 +103,7 @@ function toDeviceCalendar(calendar: ExpoCalendar): DeviceCalendar {
 }
 
 export const deviceCalendars: DeviceCalendars = {
-  getPermission: async () => (await getCalendarPermissions()).status,
+  getPermission: async () => toPermissionStatus(await getCalendarPermissions()),
   requestPermission: async () => (await requestCalendarPermissions()).status,
   async listCalendars() {
     // Without an entity type, iOS also demands access to Reminders.

@@ -1,14 +1,10 @@
 import { Camera as ExpoCamera } from 'expo-camera';
 
 import type { Camera } from '../cards/devices';
+import { toPermissionStatus } from './permission';
 
 export const deviceCamera: Camera = {
-  async getPermission() {
-    const { granted, canAskAgain } = await ExpoCamera.getCameraPermissionsAsync();
-    if (granted) return 'granted';
-    // Android can report "denied" and still show another prompt.
-    return canAskAgain ? 'undetermined' : 'denied';
-  },
+  getPermission: async () => toPermissionStatus(await ExpoCamera.getCameraPermissionsAsync()),
 
   async requestPermission() {
     return (await ExpoCamera.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied';

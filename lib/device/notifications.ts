@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 import { REMINDER_ACTIONS, type LocalNotification, type Notifications } from '../reminders/notifications';
+import { toPermissionStatus } from './permission';
 
 const CHANNEL_ID = 'reminders';
 const CATEGORY_ID = 'taskReminder';
@@ -59,9 +60,7 @@ function buildTrigger(at: string): ExpoNotifications.NotificationTriggerInput {
 export const deviceNotifications: Notifications = {
   async getPermission() {
     const permission = await ExpoNotifications.getPermissionsAsync();
-    if (isGranted(permission)) return 'granted';
-    // Android 13 reports "denied" before the first prompt, so only `canAskAgain` tells the two apart.
-    return permission.canAskAgain ? 'undetermined' : 'denied';
+    return toPermissionStatus({ ...permission, granted: isGranted(permission) });
   },
 
   async requestPermission() {

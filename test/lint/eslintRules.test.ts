@@ -20,6 +20,8 @@ describe('built-ins that Hermes lacks', () => {
     "Intl.supportedValuesOf('timeZone')",
     'crypto.randomUUID()',
     'globalThis.crypto',
+    "Buffer.from('')",
+    'new AbortController().signal.throwIfAborted()',
   ])('%s is refused', async (expression) => {
     expect(await listRestrictions(expression, 'domain/example.ts')).toEqual([expect.stringContaining('Hermes')]);
   });

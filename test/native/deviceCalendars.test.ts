@@ -68,3 +68,12 @@ test('writes an event that became all-day in the platform’s own form', async (
   await event.update({ title: 'Fair', notes: '', ...MARCH_19 });
   expect(calendarModule.events).toMatchObject([{ title: 'Fair', ...NATIVE_MARCH_19 }]);
 });
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('a denial with canAskAgain %s reads as %s', async (canAskAgain, expected) => {
+  calendarModule.permission = { status: 'denied', granted: false, canAskAgain };
+
+  expect(await deviceCalendars.getPermission()).toBe(expected);
+});

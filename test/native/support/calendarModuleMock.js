@@ -32,7 +32,8 @@ const calendarModule = {
   ExpoCalendarEvent: NativeEvent,
   ExpoCalendarAttendee: class {},
   ExpoCalendarReminder: class {},
-  getCalendarPermissions: async () => ({ status: 'undetermined' }),
+  permission: { status: 'undetermined', granted: false, canAskAgain: true },
+  getCalendarPermissions: async () => calendarModule.permission,
   requestCalendarPermissions: async () => ({ status: 'granted' }),
   async getCalendars(entityType) {
     if (entityType !== 'event') throw new Error('Listing every entity type needs the Reminders permission');
