@@ -81,6 +81,9 @@ test('both systems offer a language for this app alone', () => {
 });
 
 test.each(LANGUAGES)('every iOS permission text exists in %s', (language) => {
-  const permissionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  // Only the development launcher asks for the local network.
+  const permissionKeys = Object.keys(infoPlist).filter(
+    (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
+  );
   expect(Object.keys(locales[language].ios).sort()).toEqual(permissionKeys.sort());
 });

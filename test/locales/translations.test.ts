@@ -3,6 +3,7 @@ import i18next from 'i18next';
 import { describe, expect, test } from 'vitest';
 
 import { LANGUAGES } from '../../domain/languages';
+import { parseTaskPhrase } from '../../domain/tasks/phrase/parseTaskPhrase';
 import { PLURAL_SUFFIX, readTexts } from './support';
 
 const englishTexts = readTexts('en');
@@ -39,6 +40,16 @@ describe.each(LANGUAGES)('%s', (language) => {
       const englishText = englishTexts[key] ?? englishTexts[key.replace(PLURAL_SUFFIX, '_other')];
       expect.soft(listPlaceholders(texts[key]), key).toEqual(listPlaceholders(englishText));
     }
+  });
+
+  test('gives a fast entry example that the parser understands', () => {
+    const [, example] = texts['tasks.fastEntry.hint'].match(/[“„«]\s?(.+?)\s?[”“»]/);
+    const context = { language, members: [], now: '2027-03-01T09:00:00.000Z', timeZone: 'UTC' };
+    expect(parseTaskPhrase(example, context)).toMatchObject({
+      title: example.split(' ')[0],
+      dueAt: '2027-03-01T20:00:00.000Z',
+      recurrenceRule: expect.stringContaining('BYDAY=MO,TH'),
+    });
   });
 
   test('loads every file into i18next', () => {
