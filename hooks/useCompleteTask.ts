@@ -2,7 +2,7 @@ import { useRef, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
-import { useCompletionFeedback } from '../contexts/CompletionFeedbackContext';
+import { useTickEffects } from '../contexts/TickEffectsContext';
 import type { CompletionDetails } from '../domain/tasks/schemas';
 import type { Task } from '../domain/tasks/types';
 import { playSuccessHaptic } from '../lib/device/haptics';
@@ -13,7 +13,7 @@ import { useTaskActions } from './useTaskActions';
 export function useCompleteTask(task: Task) {
   const { t } = useTranslation();
   const { completeTask } = useTaskActions();
-  const { heldTasks, holdTask, showPill } = useCompletionFeedback();
+  const { heldTasks, holdTask, showPill } = useTickEffects();
   const { color } = useMemberProfile(task.assignee_id);
   const anchorRef = useRef<View>(null);
   const isCompleting = useSyncExternalStore(heldTasks.subscribe, () =>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useCompletionFeedback } from '../contexts/CompletionFeedbackContext';
+import { useTickEffects } from '../contexts/TickEffectsContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { getDeliveryStatus, type DeliveryStatus } from '../domain/reminders/delivery';
 import { hasDueReminder } from '../domain/reminders/planReminders';
@@ -16,7 +16,7 @@ import { useRow, useRows, useRowSelector } from './useRows';
 /** The tasks that are not deleted, soonest first. One that was just ticked keeps its index until its feedback ends. */
 export function useTasks(): Task[] {
   const tasks = useRows('tasks');
-  const heldTasks = useObservable(useCompletionFeedback().heldTasks);
+  const heldTasks = useObservable(useTickEffects().heldTasks);
   return useMemo(
     () => sortTasks(tasks.filter(isLive).map((task) => heldTasks.find(({ id }) => id === task.id) ?? task)),
     [tasks, heldTasks],

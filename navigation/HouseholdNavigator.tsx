@@ -8,7 +8,7 @@ import {
 import { useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { CompletionFeedbackProvider } from '../contexts/CompletionFeedbackContext';
+import { TickEffectsProvider } from '../contexts/TickEffectsContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useDeviceCalendarLifecycle } from '../hooks/useDeviceCalendars';
@@ -49,7 +49,7 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
   }, [isReady, recipeUrl, clearRecipeUrl, navigationRef]);
 
   return (
-    <CompletionFeedbackProvider>
+    <TickEffectsProvider>
       <Navigation
         ref={navigationRef}
         onReady={() => setIsReady(true)}
@@ -57,7 +57,7 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
         documentTitle={{ enabled: false }}
       />
       {isReady && <ReminderEffects dispatch={(action) => navigationRef.dispatch(action)} />}
-    </CompletionFeedbackProvider>
+    </TickEffectsProvider>
   );
 }
 

@@ -8,7 +8,7 @@ export function isLoopbackUrl(url: string): boolean {
 }
 
 /** An https URL, or http on loopback. */
-export const secureUrlSchema = z
+const secureUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an https:// URL', abort: true })
   .refine((url) => /^https:/i.test(url) || isLoopbackUrl(url), 'must use https:// unless the host is loopback');
 

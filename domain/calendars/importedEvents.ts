@@ -10,7 +10,7 @@ import { EVENT_DEFAULTS, TIME_FIELDS } from './eventOps';
 import { getSyncWindow, overlapsWindow } from './timeWindow';
 import type { CalendarEvent, CalendarSource, EventTimes, TimeWindow } from './types';
 
-export const MAX_SOURCE_EVENT_COUNT = 10_000;
+const MAX_SOURCE_EVENT_COUNT = 10_000;
 const MAX_IMPORTED_TITLE_LENGTH = 200;
 const MIN_TIME_MS = Date.UTC(1900, 0, 1);
 const MAX_TIME_MS = Date.UTC(2999, 0, 1);
@@ -56,7 +56,7 @@ export function assertEventCount(eventCount: number): void {
   }
 }
 
-export function assertShared(source: Pick<CalendarSource, 'shared'>): void {
+function assertShared(source: Pick<CalendarSource, 'shared'>): void {
   if (!source.shared) throw new DomainError(409, 'calendar_not_shared', 'The calendar is not shared');
 }
 

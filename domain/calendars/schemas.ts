@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { colorSchema, createLineSchema, createListSchema, idSchema, timestampSchema } from '../input/schemas';
 import { recurrenceRuleSchema } from '../tasks/recurrenceRule';
 
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 export const MAX_SOURCE_NAME_LENGTH = 120;
 export const MAX_SKIPPED_DATE_COUNT = 5000;
 

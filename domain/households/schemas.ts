@@ -4,8 +4,8 @@ import { colorSchema, createLineSchema, idSchema, timeZoneSchema } from '../inpu
 import { foldText, normalizeLine } from '../input/text';
 import { findInviteCodeInLink } from './invites';
 
-export const householdNameSchema = createLineSchema(80);
-export const displayNameSchema = createLineSchema(60);
+const householdNameSchema = createLineSchema(80);
+const displayNameSchema = createLineSchema(60);
 
 /** Also takes a pasted link, even one that a line break split, or the whole message that held it. */
 export const inviteCodeSchema = z

@@ -7,7 +7,7 @@ const BULLET_PATTERN = /^(?:[-–—*] |[•·◦▪●▢□☐✓✔] ?)/;
 const STEP_NUMBER_PATTERN = /^(?:(?:step|étape|schritt|paso|passo|stap) \d+(?: ?[.:)–-])?|\d+[.)])(?: |$)/i;
 const MAX_HEADING_LENGTH = 80;
 
-export function stripBullet(line: string): string {
+function stripBullet(line: string): string {
   return normalizeLine(line).replace(BULLET_PATTERN, '');
 }
 

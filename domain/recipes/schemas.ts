@@ -24,7 +24,7 @@ const ingredientSchema = z.object({
 
 const stepSchema = createParagraphsSchema(10_000).min(1, 'must not be blank');
 
-export const servingsSchema = z
+const servingsSchema = z
   .number()
   .refine((servings) => Number.isInteger(servings) && servings >= 1 && servings <= MAX_SERVINGS, {
     message: `must be a whole number from 1 to ${MAX_SERVINGS}`,

@@ -8,7 +8,7 @@ import type { Task } from '../tasks/types';
 import { addMs, pickLater } from '../time/timestamps';
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_SCHEDULED_REMINDER_COUNT = 60;
+const MAX_SCHEDULED_REMINDER_COUNT = 60;
 
 export interface Reminder {
   task: Task;

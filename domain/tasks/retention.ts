@@ -7,7 +7,7 @@ import { addMs, pickLater } from '../time/timestamps';
 import { getDoneAt } from './status';
 import type { Task, TaskCompletion } from './types';
 
-export const HISTORY_RETENTION_MS = 4 * millisecondsInWeek;
+const HISTORY_RETENTION_MS = 4 * millisecondsInWeek;
 
 /** A finished task leaves phones with its history. A maintenance job stays, to show when it was done. */
 export function getTaskExpiry(task: Task): string | null {

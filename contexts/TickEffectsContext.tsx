@@ -14,7 +14,7 @@ function addExpiringItem<Item>(items: Observable<Item[]>, item: Item): void {
 }
 
 /** The context's value never changes, so that completing one task does not render every card. */
-function createCompletionFeedback() {
+function createTickEffects() {
   const heldTasks = new Observable<Task[]>([]);
   const pills = new Observable<Pill[]>([]);
   return {
@@ -26,20 +26,20 @@ function createCompletionFeedback() {
   };
 }
 
-const [CompletionFeedbackContext, useCompletionFeedback] =
-  createRequiredContext<ReturnType<typeof createCompletionFeedback>>('CompletionFeedbackContext');
-export { useCompletionFeedback };
+const [TickEffectsContext, useTickEffects] =
+  createRequiredContext<ReturnType<typeof createTickEffects>>('TickEffectsContext');
+export { useTickEffects };
 
 /** Draws the pill above every screen, because a card would clip it. */
-export function CompletionFeedbackProvider({ children }: PropsWithChildren) {
-  const [feedback] = useState(createCompletionFeedback);
+export function TickEffectsProvider({ children }: PropsWithChildren) {
+  const [feedback] = useState(createTickEffects);
   const pills = useSyncExternalStore(feedback.pills.subscribe, feedback.pills.getValue);
   return (
-    <CompletionFeedbackContext value={feedback}>
+    <TickEffectsContext value={feedback}>
       {children}
       {pills.map(({ taskId, ...pill }) => (
         <CompletionPill key={taskId} {...pill} />
       ))}
-    </CompletionFeedbackContext>
+    </TickEffectsContext>
   );
 }
