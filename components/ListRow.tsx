@@ -23,17 +23,19 @@ export function ListRow({ title, subtitle, emoji, leading, trailing, isDanger, o
   const content = (
     <>
       {emoji ? <Emoji symbol={emoji} /> : leading}
-      <View style={layout.fill}>
-        <AppText variant="rowTitle" color={isDanger ? 'dangerText' : 'text'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="rowTitle" color={isDanger ? 'dangerText' : 'text'}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -47,4 +49,6 @@ export function ListRow({ title, subtitle, emoji, leading, trailing, isDanger, o
 
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: spacing.md, minHeight: 54, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { ...layout.wrappingRow, flex: 1, rowGap: spacing.xs },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

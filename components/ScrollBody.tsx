@@ -8,7 +8,7 @@ import { spacing } from '../constants/theme';
 /** The scrolling content of a screen that is not a long list. It keeps a focused field above the keyboard. */
 export function ScrollBody({ children }: PropsWithChildren) {
   return (
-    <KeyboardAwareScrollView bottomOffset={spacing.xxl} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView tabIndex={0} bottomOffset={spacing.xxl} keyboardShouldPersistTaps="handled">
       <View style={styles.content}>{children}</View>
     </KeyboardAwareScrollView>
   );

@@ -73,7 +73,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
           </AppText>
           <IconButton icon="close" color="secondaryText" label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scrollViewRef} tabIndex={0} keyboardShouldPersistTaps="handled">
           <View ref={bodyRef} collapsable={false} style={styles.body}>
             {children}
           </View>

@@ -10,6 +10,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   inputStyle?: StyleProp<TextStyle>;
 }
 
+const INPUT_HEIGHT = 48;
+
 export function TextField({ label, isLabelHidden, hint, error, style, inputStyle, ...inputProps }: TextFieldProps) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -34,7 +36,7 @@ export function TextField({ label, isLabelHidden, hint, error, style, inputStyle
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     input: {
-      minHeight: 48,
+      minHeight: INPUT_HEIGHT,
       padding: spacing.md,
       borderWidth: 1,
       borderRadius: radii.field,
@@ -44,7 +46,7 @@ function createStyles(colors: Colors) {
       fontSize: 16,
     },
     multiline: { minHeight: 84, textAlignVertical: 'top' },
-    readOnly: { backgroundColor: colors.card, borderColor: colors.border },
+    readOnly: { minHeight: INPUT_HEIGHT, backgroundColor: colors.card, borderColor: colors.border },
     invalid: { borderColor: colors.danger },
   });
 }

@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { layout } from '../../constants/layout';
-import { radii } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii } from '../../constants/theme';
 import { isAdult } from '../../domain/households/roles';
 import { getSiteName } from '../../domain/recipes/links';
 import type { Recipe } from '../../domain/recipes/types';
@@ -49,7 +49,13 @@ function RecipeDetails({ recipe }: { recipe: Recipe }) {
     <ScrollBody>
       {photoSource && <RecipePhoto title={recipe.title} source={photoSource} style={styles.photo} />}
       <View style={styles.heading}>
-        <AppText role="heading" aria-level={2} variant="greeting" style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="greeting"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {recipe.title}
         </AppText>
         {recipe.source_url !== null && <SourceLink url={recipe.source_url} />}

@@ -80,6 +80,7 @@ const EntryList = memo(function EntryList({ entries, layoutHold }: { entries: Li
   // Rows often change sections here. A recycling list would leave its views, and so the focus order, out of sequence.
   return (
     <FlatList
+      tabIndex={0}
       data={entries}
       initialNumToRender={12}
       windowSize={5}

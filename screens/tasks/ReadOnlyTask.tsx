@@ -21,7 +21,7 @@ export function ReadOnlyTask({ task }: { task: Task }) {
   return (
     <Sheet title={t('tasks.editor.viewTitle')} onClose={navigation.goBack}>
       <TaskShortcuts task={task} />
-      <TextField readOnly label={t('tasks.editor.title')} value={task.title} />
+      <TextField readOnly multiline label={t('tasks.editor.title')} value={task.title} />
       <TextField readOnly label={t('tasks.editor.assignee')} value={assignee.display_name} />
       <TaskTags task={task} now={now} />
       {task.notes !== '' && (
