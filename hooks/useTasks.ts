@@ -9,18 +9,29 @@ import { sortTasks } from '../domain/tasks/grouping';
 import { listDayItems, type DayItem } from '../domain/tasks/memberDay';
 import type { Task } from '../domain/tasks/types';
 import { getDeviceTimeZone } from '../lib/device/locale';
+import type { TableSnapshot } from '../lib/sync/tableSnapshot';
 import { useNow } from './useNow';
 import { useObservable } from './useObservable';
 import { useRow, useRows, useRowSelector } from './useRows';
 
+// Home and the Tasks tab stay mounted, so each version of the table is sorted once for all of them.
+const sortedTasksByTable = new WeakMap<ReadonlyMap<string, Task>, Task[]>();
+
+function selectSortedTasks(rows: TableSnapshot): Task[] {
+  const table = rows.getTable('tasks');
+  const tasks = sortedTasksByTable.get(table) ?? sortTasks([...table.values()].filter(isLive));
+  sortedTasksByTable.set(table, tasks);
+  return tasks;
+}
+
 /** The tasks that are not deleted, soonest first. One that was just ticked keeps its index until its feedback ends. */
 export function useTasks(): Task[] {
-  const tasks = useRows('tasks');
+  const tasks = useRowSelector(selectSortedTasks);
   const heldTasks = useObservable(useTickEffects().heldTasks);
-  return useMemo(
-    () => sortTasks(tasks.filter(isLive).map((task) => heldTasks.find(({ id }) => id === task.id) ?? task)),
-    [tasks, heldTasks],
-  );
+  return useMemo(() => {
+    const shownTasks = tasks.map((task) => heldTasks.find(({ id }) => id === task.id) ?? task);
+    return shownTasks.every((task, index) => task === tasks[index]) ? tasks : sortTasks(shownTasks);
+  }, [tasks, heldTasks]);
 }
 
 export function useLiveTask(taskId: string | undefined): Task | undefined {
