@@ -1,6 +1,6 @@
 // A covered page keeps its layout on a phone. Under the browser's `display: none` every row measures zero,
 // so FlashList would mount all of its rows to fill the screen.
-const COVERED_PAGE_STYLE = `[style*='display: none']:has(> [aria-hidden='true']) {
+const COVERED_PAGE_STYLE = `[data-screen-container][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }`;
@@ -13,8 +13,9 @@ export function deactivateHiddenScreens(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: COVERED_PAGE_STYLE }));
   const observer = new MutationObserver((mutations) => {
     for (const { target } of mutations) {
-      if (target instanceof HTMLElement && target.querySelector('main, [role="dialog"]'))
-        target.inert = target.ariaHidden === 'true';
+      if (!(target instanceof HTMLElement) || !target.querySelector('main, [role="dialog"]')) continue;
+      target.inert = target.ariaHidden === 'true';
+      target.parentElement?.toggleAttribute('data-screen-container', true);
     }
   });
   observer.observe(document.body, { subtree: true, attributeFilter: ['aria-hidden'] });
