@@ -97,7 +97,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
 export const TAB_BAR_HEIGHT = 58;
 export const TOAST_MIN_HEIGHT = 48;
-/** Text in bars that never scroll away grows only this far, which leaves room for content. */
+/** Large titles, and bars that never scroll away, grow only this far, which leaves room for content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.5;

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { useHouseholdSession } from '../../contexts/HouseholdContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
+import { announceMessage } from '../../lib/device/screenReader';
 
 // An edit that is confirmed sooner than this never flashes the banner.
 const PENDING_DELAY_MS = 700;
@@ -32,11 +34,22 @@ export function SyncBanner({ bottomInset }: { bottomInset: number }) {
     };
   }, [hasPendingOps]);
 
+  // Every mounted screen has a banner, so only the focused one announces.
+  useFocusEffect(
+    useCallback(
+      () =>
+        client.connection.subscribe(() => {
+          const newConnection = client.connection.getValue();
+          if (newConnection !== 'online') announceMessage(t(`common.sync.${newConnection}`));
+        }),
+      [client, t],
+    ),
+  );
+
   const isOnline = connection === 'online';
   if (isOnline && !(hasPendingOps && isSendingSlow)) return null;
   return (
     <View
-      aria-live="polite"
       style={[
         styles.banner,
         { paddingBottom: bottomInset + spacing.sm, backgroundColor: isOnline ? colors.toastFill : colors.danger },

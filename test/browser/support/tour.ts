@@ -12,6 +12,9 @@ export interface CaptureOptions {
   compactControls?: RegExp;
 }
 
+/** Seven columns leave a day or an event under 44 points. Day and Month have each at full size. */
+export const WEEK_VIEW_OPTIONS: CaptureOptions = { compactControls: /, \d+ \p{L}+$|, .+, /u };
+
 export interface TourContext {
   server: TestServer;
   openPhone(options?: PhoneOptions): Promise<Phone>;

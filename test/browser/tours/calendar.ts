@@ -2,7 +2,7 @@ import { seedDemoSchoolFeed } from '../../../dev/demo/calendars';
 import { getDemoTime } from '../../../dev/demo/family';
 import { buildInsert } from '../../support/ops';
 import { getEvents } from '../support/calendarFlows';
-import { createDemoFamily, type TourContext } from '../support/tour';
+import { createDemoFamily, WEEK_VIEW_OPTIONS, type TourContext } from '../support/tour';
 
 export async function runTour({ server, openPhone, capture }: TourContext) {
   const family = await createDemoFamily(server);
@@ -21,8 +21,7 @@ export async function runTour({ server, openPhone, capture }: TourContext) {
   await phone.openTab('Calendar');
   await capture(phone, 'month');
   await phone.openTab('Week');
-  // Seven columns leave a day or an event under 44 points. Day and Month have each at full size.
-  await capture(phone, 'week', { compactControls: /\d events?$|, .+, / });
+  await capture(phone, 'week', WEEK_VIEW_OPTIONS);
   await phone.openTab('Day');
   await capture(phone, 'day');
   await phone.page.getByRole('checkbox', { name: 'Show events for Cleo' }).click();

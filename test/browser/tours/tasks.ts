@@ -9,6 +9,7 @@ async function tourDemoHousehold({ server, openPhone, capture }: TourContext) {
   const { owner, child } = await createDemoFamily(server);
   const phone = await openPhone({ user: owner });
   await phone.getButton('App only').click();
+  await phone.page.getByRole('heading', { name: 'Home' }).scrollIntoViewIfNeeded();
   await capture(phone, 'home');
   await phone.getButton(/^Mia:/).click();
   await capture(phone, 'member-day');
