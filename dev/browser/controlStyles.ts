@@ -11,6 +11,7 @@ const CONTROL_STYLES = `
       height: 26px !important;
       margin: 2px !important;
       background: #fff !important;
+      transition-property: inset-inline-start;
     }
     &:has(:checked) > :nth-child(2) { inset-inline-start: 20px; }
     &:has(:disabled) { opacity: 0.5; }
