@@ -28,7 +28,7 @@ async function loadRows(
     { table: 'members', criteria: {} },
     { table: 'delivery_receipts', criteria: {} },
   ];
-  await readRows(pool, tableColumns, snapshot, { queries });
+  await readRows(pool, tableColumns, { snapshot, queries });
   return snapshot;
 }
 

@@ -5,12 +5,13 @@ import { applyBatchEntry, isPendingOp, type BatchEntry } from '../../domain/sync
 import type { OpResult } from '../../domain/sync/protocol';
 import type { RowStore } from '../../domain/sync/rowStore';
 import type { ServerContext } from '../context';
-import { runInTransaction, type Database } from '../database/pool';
+import { runInTransaction } from '../database/pool';
+import { createDirectStatements, type CommitStatements } from './commitStatements';
 import { computeChange } from './computeChange';
 import { HouseholdSnapshot } from './householdSnapshot';
 import { lockHousehold } from './householdTransaction';
-import { readRows, type ReadResult } from './readRows';
-import { writeRows, type LedgerEntry } from './writeRows';
+import type { ReadResult } from './readRows';
+import type { LedgerEntry } from './writeRows';
 
 const TIME_SLICE_MS = 10;
 
@@ -63,13 +64,14 @@ async function applySubmissions(
 /** One read and one conditional write. Returns null if another writer got in between. */
 async function attemptCommit(
   context: ServerContext,
-  database: Database,
+  { database, readRows, writeRows }: CommitStatements,
   householdId: string,
   submissions: OpsSubmission[],
 ): Promise<Commit | null> {
   const ops = submissions.flatMap((submission) => submission.entries.filter(isPendingOp));
   const snapshot = new HouseholdSnapshot(householdId);
-  const read = await readRows(database, context.tableColumns, snapshot, {
+  const read = await readRows({
+    snapshot,
     queries: [{ table: 'households', criteria: { id: householdId } }, ...ops.flatMap(listPrefetchQueries)],
     opRequests: {
       tokenHashes: submissions.map((submission) => submission.tokenHash),
@@ -83,21 +85,22 @@ async function attemptCommit(
   );
 
   const changeSet = { householdId, baseVersion: read.version ?? 0, writes, jobs, ledgerEntries: result.ledgerEntries };
-  const version = await writeRows(database, context.tableColumns, changeSet);
+  const version = await writeRows(changeSet);
   return version === null ? null : { outcomes: result.outcomes, version };
 }
 
 /** Applies submissions to one household in a single durable commit. Only a conflict costs a lock. */
 export async function commitOps(
   context: ServerContext,
+  statements: CommitStatements,
   householdId: string,
   submissions: OpsSubmission[],
 ): Promise<SubmissionOutcome[]> {
   const commit =
-    (await attemptCommit(context, context.pool, householdId, submissions)) ??
+    (await attemptCommit(context, statements, householdId, submissions)) ??
     (await runInTransaction(context.pool, async (database) => {
       await lockHousehold(database, householdId);
-      return attemptCommit(context, database, householdId, submissions);
+      return attemptCommit(context, createDirectStatements(database, context.tableColumns), householdId, submissions);
     }));
   if (!commit) throw new Error(`Household ${householdId} changed while it was locked`);
   context.notifier.publish(householdId, commit.version);

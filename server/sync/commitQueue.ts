@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
 import { isPendingOp, type BatchEntry } from '../../domain/sync/opBatch';
 import { MAX_OPS_PER_REQUEST, type OpResult } from '../../domain/sync/protocol';
@@ -6,6 +6,7 @@ import type { TableName } from '../../domain/sync/tables';
 import type { ServerContext } from '../context';
 import { isDatabaseUnavailable } from '../database/errors';
 import { commitOps, type OpsSubmission, type SubmissionOutcome } from './commitOps';
+import { createBatchedStatements, createDirectStatements, type CommitStatements } from './commitStatements';
 
 interface QueuedSubmission extends OpsSubmission {
   resolve(outcome: SubmissionOutcome): void;
@@ -36,6 +37,9 @@ function takeGroup<Item>(queue: Item[], getWeight: (item: Item) => number): Item
 /** Group commit: requests that arrive while their household's commit is in flight share the next one. */
 export class CommitQueue {
   private readonly queuesByHousehold = new Map<string, QueuedSubmission[]>();
+  private readonly getBatchedStatements = memoize((_opKind: string) =>
+    createBatchedStatements(this.context.pool, this.context.tableColumns),
+  );
 
   constructor(private readonly context: ServerContext) {}
 
@@ -72,9 +76,18 @@ export class CommitQueue {
     this.queuesByHousehold.delete(householdId);
   }
 
+  /** Single ops of one kind need the same SQL, so those of different households can share it. */
+  private chooseStatements(group: QueuedSubmission[]): CommitStatements {
+    const [entry, ...otherEntries] = group.flatMap(({ entries }) => entries);
+    if (entry && isPendingOp(entry) && otherEntries.length === 0 && !COSTLY_TABLES.includes(entry.table)) {
+      return this.getBatchedStatements(`${entry.op} ${entry.table}`);
+    }
+    return createDirectStatements(this.context.pool, this.context.tableColumns);
+  }
+
   private async commitGroup(householdId: string, group: QueuedSubmission[]): Promise<void> {
     try {
-      const outcomes = await commitOps(this.context, householdId, group);
+      const outcomes = await commitOps(this.context, this.chooseStatements(group), householdId, group);
       group.forEach((submission, index) => submission.resolve(outcomes[index] ?? null));
     } catch (error) {
       if (group.length === 1 || isDatabaseUnavailable(error)) {

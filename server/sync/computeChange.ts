@@ -43,7 +43,7 @@ export async function computeChange<Result>(
       failure = error;
     }
     const queries = snapshot.takeMissedQueries();
-    if (queries.length > 0) await readRows(database, context.tableColumns, snapshot, { queries });
+    if (queries.length > 0) await readRows(database, context.tableColumns, { snapshot, queries });
     else if (computed) return computed;
     else throw failure;
   }

@@ -32,7 +32,7 @@ export async function runSyncedTransaction<Result>(
       { table: 'households', criteria: { id: householdId } },
       { table: 'members', criteria: {} },
     ];
-    const { version: baseVersion } = await readRows(database, context.tableColumns, snapshot, { queries });
+    const { version: baseVersion } = await readRows(database, context.tableColumns, { snapshot, queries });
     if (baseVersion === null) throw new DomainError(404, 'not_found', `Household ${householdId} does not exist`);
 
     const { result, writes, jobs } = await computeChange(context, database, snapshot, change);

@@ -1,4 +1,4 @@
-import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { groupBy, pickBy, sortBy, uniqBy } from 'es-toolkit';
 
 import type { Member } from '../../domain/households/types';
 import type { OpResult } from '../../domain/sync/protocol';
@@ -11,6 +11,8 @@ import { getQueryKey, type HouseholdSnapshot } from './householdSnapshot';
 import type { TableColumns } from './tableColumns';
 
 export interface ReadRequest {
+  /** Receives the rows. */
+  snapshot: HouseholdSnapshot;
   queries: RowQuery[];
   /** Sessions to authenticate against the household, and ops to look up in the ledger. */
   opRequests?: { tokenHashes: string[]; opIds: string[]; now: string };
@@ -31,8 +33,25 @@ interface QueryGroup {
   valueLists: unknown[][];
 }
 
+interface StatementRow {
+  versionsByHousehold: Partial<Record<string, number>>;
+  membersByTokenHash: Record<string, Member>;
+  ledger: (OpResult & { household_id: string })[];
+  /** One list for each QueryGroup. */
+  rowLists: Tables[TableName][][];
+}
+
 const FIXED_PARAMETER_COUNT = 4;
 const getStatement = createStatementCache();
+
+/** Ids are looked up across households, so that another household's id is refused rather than reused. */
+function listScopedQueries({ snapshot, queries }: ReadRequest): RowQuery[] {
+  return queries.map((query) =>
+    'id' in query.criteria
+      ? query
+      : ({ ...query, criteria: { ...query.criteria, household_id: snapshot.householdId } } as RowQuery),
+  );
+}
 
 function groupQueries(queries: RowQuery[]): QueryGroup[] {
   const queriesByKey = groupBy(uniqBy(queries, getQueryKey), ({ table, criteria }) =>
@@ -50,10 +69,7 @@ function groupQueries(queries: RowQuery[]): QueryGroup[] {
 function buildGroupSql(columns: TableColumns, { table, fields }: QueryGroup, parameters: string[]): string {
   const { selectList, typesByName } = columns[table];
   const conditions = fields.map((field) => `${table}."${field}" = criteria."${field}"`);
-  // Ids are looked up across households, so that another household's id is refused rather than reused.
-  if (!fields.includes('id')) conditions.push('household_id = $1');
   const lookup = `select ${selectList} from ${table} where ${conditions.join(' and ')}`;
-  if (fields.length === 0) return lookup;
 
   // `offset 0` keeps this one index lookup for each criterion. As a join, or with `= any`, the planner
   // may read all of the household's rows instead.
@@ -69,45 +85,57 @@ function buildSql(columns: TableColumns, groups: QueryGroup[]): string {
   });
   return `
     select
-      (select version::float8 from change_logs where household_id = $1) as version,
+      (select coalesce(json_object_agg(household_id, version), '{}')
+       from change_logs where household_id = any($1)) as "versionsByHousehold",
       (select coalesce(json_object_agg(token_hash, member), '{}')
        from sessions, lateral (
-         select ${columns.members.selectList} from members
-         where members.user_id = sessions.user_id and household_id = $1 limit 1
+         select ${columns.members.selectList} from members where members.user_id = sessions.user_id limit 1
        ) member
        where token_hash = any($2) and expires_at > $3) as "membersByTokenHash",
-      (select coalesce(json_strip_nulls(json_agg(result)), '[]')
-       from unnest($4::uuid[]) as op_id, lateral (
-         select id, status, error from op_ledger where id = op_id and household_id = $1 limit 1
-       ) result) as ledger,
+      (select coalesce(json_strip_nulls(json_agg(entry)), '[]')
+       from (select id, household_id, status, error from op_ledger where id = any($4)) entry) as ledger,
       json_build_array(${subqueries.join(', ')}) as "rowLists"`;
 }
 
-/** Loads the queried rows into `snapshot`, in one statement and so from one point in time. */
-export async function readRows(
+/** Gives one request its own household's part of the statement's result. */
+function distributeResult({ snapshot, queries }: ReadRequest, groups: QueryGroup[], result: StatementRow): ReadResult {
+  const isOwnRow = (row: { household_id: string }) => row.household_id === snapshot.householdId;
+  const queriedIds = new Set(queries.map((query) => query.criteria.id));
+  groups.forEach(({ table }, index) => {
+    snapshot.addRows(table, result.rowLists[index]?.filter((row) => isOwnRow(row) || queriedIds.has(row.id)) ?? []);
+  });
+  snapshot.addRows('members', Object.values(result.membersByTokenHash).filter(isOwnRow));
+  snapshot.markLoaded(queries);
+  return {
+    version: result.versionsByHousehold[snapshot.householdId] ?? null,
+    membersByTokenHash: pickBy(result.membersByTokenHash, isOwnRow),
+    ledger: result.ledger.filter(isOwnRow).map(({ household_id, ...opResult }) => opResult),
+  };
+}
+
+/** Serves the requests of any number of households in one statement, and so from one point in time. */
+export async function readRowsInBatch(
   database: Database,
   columns: TableColumns,
-  snapshot: HouseholdSnapshot,
-  { queries, opRequests }: ReadRequest,
-): Promise<ReadResult> {
-  const groups = groupQueries(queries);
+  requests: readonly ReadRequest[],
+): Promise<ReadResult[]> {
+  const groups = groupQueries(requests.flatMap(listScopedQueries));
   const statement = getStatement(
     groups.map((group) => group.key),
     () => buildSql(columns, groups),
   );
-
+  const opRequests = requests.flatMap((request) => request.opRequests ?? []);
   const values = [
-    snapshot.householdId,
-    opRequests?.tokenHashes,
-    opRequests?.now,
-    opRequests?.opIds,
+    requests.map(({ snapshot }) => snapshot.householdId),
+    opRequests.flatMap(({ tokenHashes }) => tokenHashes),
+    opRequests.at(-1)?.now,
+    opRequests.flatMap(({ opIds }) => opIds),
     ...groups.flatMap((group) => group.valueLists),
   ];
-  const { rowLists, ...result } = getOnlyRow(
-    await database.query<ReadResult & { rowLists: Tables[TableName][][] }>({ ...statement, values }),
-  );
-  groups.forEach((group, index) => snapshot.addRows(group.table, rowLists[index] ?? []));
-  snapshot.addRows('members', Object.values(result.membersByTokenHash) as Member[]);
-  snapshot.markLoaded(queries);
-  return result;
+  const result = getOnlyRow(await database.query<StatementRow>({ ...statement, values }));
+  return requests.map((request) => distributeResult(request, groups, result));
+}
+
+export async function readRows(database: Database, columns: TableColumns, request: ReadRequest): Promise<ReadResult> {
+  return getOnlyRow({ rows: await readRowsInBatch(database, columns, [request]) });
 }

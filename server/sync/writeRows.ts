@@ -1,6 +1,14 @@
 import type { RowWrite } from '../../domain/sync/overlayStore';
 import type { OpResult } from '../../domain/sync/protocol';
-import { assignRowVersion, getRowAudience, getRowExpiry, TABLE_NAMES, type TableName } from '../../domain/sync/tables';
+import {
+  assignRowVersion,
+  getRowAudience,
+  getRowExpiry,
+  TABLE_NAMES,
+  type TableName,
+  type Tables,
+} from '../../domain/sync/tables';
+import { getOnlyRow } from '../database/getOnlyRow';
 import type { Database } from '../database/pool';
 import { createStatementCache } from '../database/preparedStatement';
 import type { JobRequest } from '../jobs/jobRequest';
@@ -19,7 +27,7 @@ export interface ChangeSet {
   ledgerEntries: LedgerEntry[];
 }
 
-/** One CTE of the write statement. It takes its records as a single JSON parameter. */
+/** One CTE of the write statement. It takes its records, each with a `household_id`, as one JSON parameter. */
 interface WriteStep {
   name: string;
   records: unknown[];
@@ -27,6 +35,8 @@ interface WriteStep {
 }
 
 const FIXED_PARAMETER_COUNT = 3;
+// Every step has this condition, so nothing of a household is written unless its version still matches.
+const IS_CLAIMED = 'record.household_id = any(array(select household_id from claim))';
 const getStatement = createStatementCache();
 
 function createUpsertStep(table: TableName, columnNames: string[], records: unknown[]): WriteStep {
@@ -35,19 +45,22 @@ function createUpsertStep(table: TableName, columnNames: string[], records: unkn
     records,
     buildSql: (parameter) => `
       insert into ${table} (${columnNames.join(', ')})
-      select ${columnNames.join(', ')} from claim, json_populate_recordset(null::${table}, ${parameter})
+      select ${columnNames.join(', ')} from json_populate_recordset(null::${table}, ${parameter}) record
+      where ${IS_CLAIMED}
       on conflict (id) do update set ${columnNames.map((name) => `${name} = excluded.${name}`).join(', ')}
-      where ${table}.household_id = $1`,
+      where ${table}.household_id = excluded.household_id`,
   };
 }
 
-function createDeleteStep(table: TableName, ids: string[]): WriteStep {
+function createDeleteStep(table: TableName, records: unknown[]): WriteStep {
   return {
     name: `delete_${table}`,
-    records: ids,
+    records,
     buildSql: (parameter) => `
-      delete from ${table}
-      where id = any(array(select value::uuid from claim, json_array_elements_text(${parameter}))) and household_id = $1`,
+      delete from ${table} where id = any(array(
+        select id from json_to_recordset(${parameter}) record(id uuid, household_id uuid)
+        where ${IS_CLAIMED} and household_id = (select household_id from ${table} where id = record.id)
+      ))`,
   };
 }
 
@@ -57,57 +70,70 @@ function createTombstoneStep(records: unknown[]): WriteStep {
     records,
     buildSql: (parameter) => `
       insert into tombstones (household_id, table_name, id, sync_version)
-      select $1, removal.* from claim, json_to_recordset(${parameter}) removal("table" text, id uuid, version bigint)`,
+      select * from json_to_recordset(${parameter}) record(household_id uuid, "table" text, id uuid, version bigint)
+      where ${IS_CLAIMED}`,
   };
 }
 
-function createLedgerStep(records: LedgerEntry[]): WriteStep {
+function createLedgerStep(changeSets: ChangeSet[]): WriteStep {
   return {
     name: 'insert_ledger',
-    records,
+    records: changeSets.flatMap((changeSet) =>
+      changeSet.ledgerEntries.map((entry) => ({
+        ...entry,
+        household_id: changeSet.householdId,
+        version: getNewVersion(changeSet),
+      })),
+    ),
     buildSql: (parameter) => `
       insert into op_ledger (household_id, sync_version, id, member_id, status, error)
-      select $1, $3, entry.*
-      from claim, json_to_recordset(${parameter}) entry(id uuid, member_id uuid, status smallint, error jsonb)`,
+      select * from json_to_recordset(${parameter})
+        record(household_id uuid, version bigint, id uuid, member_id uuid, status smallint, error jsonb)
+      where ${IS_CLAIMED}`,
   };
 }
 
-function createJobStep(records: JobRequest[]): WriteStep {
+function createJobStep(changeSets: ChangeSet[]): WriteStep {
   return {
     name: 'add_jobs',
-    records,
+    records: changeSets.flatMap(({ householdId, jobs }) => jobs.map((job) => ({ ...job, household_id: householdId }))),
     buildSql: (parameter) => `
       select graphile_worker.add_job(identifier, payload, run_at := "runAt", job_key := key)
-      from claim, json_to_recordset(${parameter}) job(identifier text, payload json, "runAt" timestamptz, key text)`,
+      from json_to_recordset(${parameter})
+        record(household_id uuid, identifier text, payload json, "runAt" timestamptz, key text)
+      where ${IS_CLAIMED}`,
   };
 }
 
-function listSteps(columns: TableColumns, { baseVersion, writes, jobs, ledgerEntries }: ChangeSet): WriteStep[] {
-  // Each row gets a version of its own, so a page of /sync can end anywhere.
-  const versionedWrites = writes.map((write, index) => ({ ...write, version: baseVersion + index + 1 }));
-  const removals = versionedWrites.filter((write) => write.row === null);
+/** Each row gets a version of its own, so a page of /sync can end anywhere. An op that writes no row takes one too. */
+function getNewVersion({ baseVersion, writes, ledgerEntries }: ChangeSet): number {
+  return baseVersion + Math.max(writes.length, ledgerEntries.length > 0 ? 1 : 0);
+}
+
+function buildRowRecord<Table extends TableName>(table: Table, row: Tables[Table], version: number) {
+  return {
+    ...assignRowVersion(table, row, version),
+    sync_version: version,
+    sync_audience: getRowAudience(table, row),
+    sync_expires_at: getRowExpiry(table, row) ?? 'infinity',
+    sync_json_length: JSON.stringify(row).length,
+  };
+}
+
+function listSteps(columns: TableColumns, changeSets: ChangeSet[]): WriteStep[] {
+  const writes = changeSets.flatMap(({ householdId, baseVersion, writes: householdWrites }) =>
+    householdWrites.map((write, index) => ({ ...write, household_id: householdId, version: baseVersion + index + 1 })),
+  );
+  const removals = writes.filter((write) => write.row === null);
   const writtenTables = TABLE_NAMES.filter((table) => writes.some((write) => write.table === table));
 
   const tableSteps = writtenTables.flatMap((table) => {
-    const records = [];
-    const removedIds = [];
-    for (const { id, row, version } of versionedWrites.filter((write) => write.table === table)) {
-      if (row) {
-        const expiry = getRowExpiry(table, row) ?? 'infinity';
-        records.push({
-          ...assignRowVersion(table, row, version),
-          sync_version: version,
-          sync_audience: getRowAudience(table, row),
-          sync_expires_at: expiry,
-          sync_json_length: JSON.stringify(row).length,
-        });
-      } else {
-        removedIds.push(id);
-      }
-    }
-    return [createUpsertStep(table, columns[table].names, records), createDeleteStep(table, removedIds)];
+    const tableWrites = writes.filter((write) => write.table === table);
+    const records = tableWrites.flatMap(({ row, version }) => (row ? buildRowRecord(table, row, version) : []));
+    const tableRemovals = removals.filter((removal) => removal.table === table);
+    return [createUpsertStep(table, columns[table].names, records), createDeleteStep(table, tableRemovals)];
   });
-  const steps = [...tableSteps, createTombstoneStep(removals), createLedgerStep(ledgerEntries), createJobStep(jobs)];
+  const steps = [...tableSteps, createTombstoneStep(removals), createLedgerStep(changeSets), createJobStep(changeSets)];
   return steps.filter((step) => step.records.length > 0);
 }
 
@@ -117,34 +143,53 @@ function buildSql(steps: WriteStep[]): string {
   );
   // PostgreSQL evaluates a CTE that only selects when the main query reads it.
   const jobCount = steps.some((step) => step.name === 'add_jobs') ? '(select count(*) from add_jobs)' : '0';
-  // Every step selects from `claim`, so nothing is written unless the version still matches.
+  // `skip locked` keeps a household that another writer holds from delaying the others.
   return `
     with claim as (
-      update change_logs set version = $3 where household_id = $1 and version = $2 returning true as is_claimed
+      update change_logs set version = ($3::bigint[])[array_position($1::uuid[], household_id)]
+      where household_id = any(array(
+        select household_id from change_logs
+        where household_id = any($1) and version = ($2::bigint[])[array_position($1, household_id)]
+        for no key update skip locked
+      ))
+      returning household_id
     ), ${ctes.join(', ')}
-    select ${jobCount} as job_count from claim`;
+    select household_id, ${jobCount} as job_count from claim`;
 }
 
 /**
- * Stores a change atomically, in one statement. Returns the household's new version, or null
- * (having written nothing) if another writer changed the household after `baseVersion`.
+ * Stores one change for each of any number of households, in one statement. Returns each household's new
+ * version, or null (having written none of its change) if another writer holds it or has passed `baseVersion`.
  */
+export async function writeRowsInBatch(
+  database: Database,
+  columns: TableColumns,
+  changeSets: readonly ChangeSet[],
+): Promise<(number | null)[]> {
+  const changes = changeSets.filter((changeSet) => getNewVersion(changeSet) > changeSet.baseVersion);
+  const unclaimedIds = new Set(changes.map(({ householdId }) => householdId));
+  if (changes.length > 0) {
+    const steps = listSteps(columns, changes);
+    const statement = getStatement(
+      steps.map((step) => step.name),
+      () => buildSql(steps),
+    );
+    const values = [
+      changes.map(({ householdId }) => householdId),
+      changes.map(({ baseVersion }) => baseVersion),
+      changes.map(getNewVersion),
+      ...steps.map((step) => JSON.stringify(step.records)),
+    ];
+    const { rows } = await database.query<{ household_id: string }>({ ...statement, values });
+    for (const row of rows) unclaimedIds.delete(row.household_id);
+  }
+  return changeSets.map((changeSet) => (unclaimedIds.has(changeSet.householdId) ? null : getNewVersion(changeSet)));
+}
+
 export async function writeRows(
   database: Database,
   columns: TableColumns,
   changeSet: ChangeSet,
 ): Promise<number | null> {
-  const { householdId, baseVersion, writes } = changeSet;
-  const steps = listSteps(columns, changeSet);
-  if (steps.length === 0) return baseVersion;
-
-  const statement = getStatement(
-    steps.map((step) => step.name),
-    () => buildSql(steps),
-  );
-
-  const newVersion = baseVersion + Math.max(writes.length, 1);
-  const values = [householdId, baseVersion, newVersion, ...steps.map((step) => JSON.stringify(step.records))];
-  const { rowCount } = await database.query({ ...statement, values });
-  return rowCount === 1 ? newVersion : null;
+  return getOnlyRow({ rows: await writeRowsInBatch(database, columns, [changeSet]) });
 }
