@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './dev/webBuild';
@@ -5,7 +7,7 @@ import { getChromiumLaunchOptions } from './dev/webBuild';
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/globalSetup.ts',
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
