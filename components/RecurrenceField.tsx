@@ -7,10 +7,9 @@ import {
   FREQUENCIES,
   MAX_INTERVAL,
   parseRecurrenceRule,
-  WEEKDAYS,
   type Frequency,
 } from '../domain/tasks/recurrenceRule';
-import { formatWeekday } from '../lib/format/recurrence';
+import { formatWeekday, listLocalWeekdays } from '../lib/format/recurrence';
 import { ChoiceField, MultiChoiceField } from './ChoiceField';
 import { Stepper } from './Stepper';
 
@@ -53,7 +52,7 @@ export function RecurrenceField({ value, onChange }: RecurrenceFieldProps) {
       {rule?.frequency === 'WEEKLY' && (
         <MultiChoiceField
           label={t('common.repeat.weekdays')}
-          choices={WEEKDAYS.map((weekday) => ({
+          choices={listLocalWeekdays().map((weekday) => ({
             value: weekday,
             label: formatWeekday(weekday),
             accessibilityLabel: formatWeekday(weekday, 'long'),

@@ -2,8 +2,15 @@ import { setISODay } from 'date-fns/setISODay';
 import { t } from 'i18next';
 
 import { parseRecurrenceRule, WEEKDAYS, type Weekday } from '../../domain/tasks/recurrenceRule';
-import { formatWithPattern } from './dates';
+import { formatWithPattern, getDatePreferences } from './dates';
 import { formatList } from './lists';
+
+/** The weekdays, starting with the phone's first day of the week. */
+export function listLocalWeekdays(): Weekday[] {
+  // `weekStartsOn` counts from Sunday, and WEEKDAYS from Monday.
+  const firstIndex = (getDatePreferences().weekStartsOn + 6) % 7;
+  return [...WEEKDAYS.slice(firstIndex), ...WEEKDAYS.slice(0, firstIndex)];
+}
 
 export function formatWeekday(weekday: Weekday, length: 'short' | 'long' = 'short'): string {
   const pattern = t(length === 'short' ? 'common.formats.weekday' : 'common.formats.longWeekday');

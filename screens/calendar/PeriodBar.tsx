@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../constants/layout';
 import { spacing, type Colors } from '../../constants/theme';
@@ -24,16 +25,15 @@ export function PeriodBar({ view, date, today, onChange }: PeriodBarProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <AppText
+      <LiveText
         role="heading"
         aria-level={2}
-        aria-live="polite"
         variant="title"
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         style={layout.fill}
       >
         {formatPeriod(date, view, today)}
-      </AppText>
+      </LiveText>
       <IconButton
         icon="chevron-back"
         label={t(`calendar.previous.${view}`)}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { LiveText } from '../../components/LiveText';
 import { RequestStatus } from '../../components/RequestStatus';
 import { codeEntrySchema, formatSignInAddress } from '../../domain/accounts/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -30,9 +30,9 @@ export function CodeForm({ challenge, onBack }: CodeFormProps) {
 
   return (
     <>
-      <AppText aria-live="polite">
+      <LiveText>
         {t(resend.isSuccess ? 'onboarding.code.resent' : introKey, { address: formatSignInAddress(challenge.address) })}
-      </AppText>
+      </LiveText>
       <FormTextField
         control={control}
         name="code"

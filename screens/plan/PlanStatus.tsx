@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Emoji } from '../../components/Emoji';
+import { LiveText } from '../../components/LiveText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { layout } from '../../constants/layout';
 import type { Colors } from '../../constants/theme';
@@ -41,9 +42,7 @@ export function PlanStatus() {
           <AppText variant="eyebrow" color="accent">
             {t('plan.status.label')}
           </AppText>
-          <AppText aria-live="polite" variant="greeting">
-            {t(hasPremium ? 'plan.names.premium' : 'plan.names.free')}
-          </AppText>
+          <LiveText variant="greeting">{t(hasPremium ? 'plan.names.premium' : 'plan.names.free')}</LiveText>
         </View>
         <Emoji symbol={hasPremium ? '✨' : '🌱'} size={36} />
       </View>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
+import { LiveText } from '../../components/LiveText';
 import { TextField } from '../../components/TextField';
 import { layout } from '../../constants/layout';
 import { radii, spacing, type Colors } from '../../constants/theme';
@@ -87,9 +88,7 @@ export function FastEntryField({ control, getValues, setValue }: FastEntryFieldP
       />
       {phrase.parts.length > 0 && (
         <View style={styles.panel}>
-          <AppText variant="label" aria-live="polite">
-            {t('tasks.fastEntry.savesAs', { title: phrase.title })}
-          </AppText>
+          <LiveText variant="label">{t('tasks.fastEntry.savesAs', { title: phrase.title })}</LiveText>
           <View style={layout.wrappingRow}>
             {phrase.parts.map((part) => (
               <Chip
