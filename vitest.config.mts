@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     // Each test file starts its own server, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: 4,
     projects: [
       {
         test: {

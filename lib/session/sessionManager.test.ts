@@ -17,6 +17,7 @@ const test = serverTest.extend({
       apiUrl: server.url,
       fetch,
       createId: randomUUID,
+      getDeviceTimeMs: Date.now,
       storage,
       notifications: new MemoryNotifications(),
       tokenStore: {
