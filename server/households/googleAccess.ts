@@ -14,9 +14,11 @@ export async function disconnectAffectedGoogleAccounts(
   change: HouseholdChange<unknown>,
 ): Promise<void> {
   const erasedAccounts = await changeHousehold(context, householdId, (store, now) => {
+    const accounts = store.find('google_accounts', {});
+    if (accounts.length === 0) return [];
     const dryRun = new OverlayStore(store);
     change(dryRun, now);
-    return store.find('google_accounts', {}).filter(({ id }) => !dryRun.get('google_accounts', id));
+    return accounts.filter(({ id }) => !dryRun.get('google_accounts', id));
   });
   const memberIds = erasedAccounts.map((account) => account.member_id);
   await disconnectGoogleAccounts(context, memberIds);
