@@ -4,7 +4,7 @@ import type { OpPayload } from '../sync/protocol';
 import { mergeOverDefaults } from '../sync/row';
 import { assertIdUnused, requireRow } from '../sync/rowStore';
 import type { OpContext, RulesByTable } from '../sync/tableRules';
-import { moveRepeatsToTimeZone } from '../tasks/schedule';
+import { moveRepeatsToTimeZone } from '../tasks/timeZoneChange';
 import { addMember } from './members';
 import { assertAdult, canEditProfile } from './roles';
 import { householdChangesSchema, memberChangesSchema, newChildSchema } from './schemas';

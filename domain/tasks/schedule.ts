@@ -1,9 +1,6 @@
-import type { RowStore } from '../sync/rowStore';
 import { addMs, pickLater } from '../time/timestamps';
-import { fromWallClock, toWallClock } from '../time/wallClock';
 import { findNextOccurrence, type Recurrence } from './recurrence';
 import { parseRecurrenceRule } from './recurrenceRule';
-import { saveTask } from './saveTask';
 import type { Task } from './types';
 
 type Schedule = Pick<Task, 'due_at' | 'recurrence_rule' | 'recurrence_anchor_at'>;
@@ -30,14 +27,4 @@ export function findNextDueAt(schedule: Schedule, completedAt: string, timeZone:
   const recurrence = getRecurrence(schedule, timeZone);
   if (!recurrence || schedule.due_at === null) return null;
   return findNextOccurrence(recurrence, pickLater(schedule.due_at, completedAt));
-}
-
-/** Keeps "bins at 20:00" at 20:00 when the household's time zone changes. */
-export function moveRepeatsToTimeZone(store: RowStore, oldTimeZone: string, newTimeZone: string): void {
-  const moveInstant = (instant: string) => fromWallClock(toWallClock(instant, oldTimeZone), newTimeZone);
-  for (const task of store.find('tasks', {})) {
-    if (task.due_at === null || task.recurrence_anchor_at === null) continue;
-    const schedule = { due_at: moveInstant(task.due_at), recurrence_anchor_at: moveInstant(task.recurrence_anchor_at) };
-    saveTask(store, { ...task, ...schedule }, null);
-  }
 }
