@@ -31,6 +31,21 @@ const MIN_COMPOUND_PART_LENGTH = 3;
 /** German plural and adjective endings, which stemming leaves alone. */
 const COMPOUND_ENDINGS = ['', 'n', 'e', 'en', 'er'];
 
+// One name is looked up as dozens of overlapping phrases, which share their words.
+const MAX_CACHED_STEM_COUNT = 10_000;
+const stemsByWord = new Map<string, string>();
+
+function getWordStem(word: string): string {
+  if (stemsByWord.size >= MAX_CACHED_STEM_COUNT) stemsByWord.clear();
+  const stem = stemsByWord.get(word) ?? stemWords(foldText(word));
+  stemsByWord.set(word, stem);
+  return stem;
+}
+
+function getPhraseStem(phrase: string): string {
+  return phrase.trim().split(' ').map(getWordStem).join(' ');
+}
+
 /** Aisles by phrase. A phrase as written outranks its stem, which tells "pâté" from "pâtes". */
 class PhraseTable {
   private readonly aislesByPhrase = new Map<string, DefaultAisle>();
@@ -40,13 +55,13 @@ class PhraseTable {
     for (const [aisle, phrases] of Object.entries(phrasesByAisle) as [DefaultAisle, string][]) {
       for (const phrase of phrases.split(',').map((text) => listWords(text).join(' '))) {
         this.aislesByPhrase.set(phrase, aisle);
-        this.aislesByStem.set(stemWords(foldText(phrase)), aisle);
+        this.aislesByStem.set(getPhraseStem(phrase), aisle);
       }
     }
   }
 
   findAisle(phrase: string): DefaultAisle | undefined {
-    return this.aislesByPhrase.get(phrase) ?? this.aislesByStem.get(stemWords(foldText(phrase)));
+    return this.aislesByPhrase.get(phrase) ?? this.aislesByStem.get(getPhraseStem(phrase));
   }
 }
 
