@@ -4,7 +4,7 @@ import { assertAllowed, DomainError, parseInput } from '../errors';
 import { resolveMemberIds } from '../households/members';
 import { assertAdult } from '../households/roles';
 import type { OpPayload } from '../sync/protocol';
-import { createBaseRow, mergeFields, overwriteFields } from '../sync/row';
+import { createRow, mergeFields, overwriteFields } from '../sync/row';
 import { assertIdUnused, requireRow } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { eventChangesSchema, MAX_SKIPPED_DATE_COUNT, newEventSchema } from './schemas';
@@ -39,12 +39,11 @@ export function insertEvent(payload: OpPayload, context: OpContext): void {
   assertAdult(actor, 'create events');
   assertAllowed(!payload.source_id, "A calendar's events are written by PUT /calendar-sources/:id/events");
   const fields = parseInput(newEventSchema, payload);
-  const event: CalendarEvent = {
-    ...createBaseRow(payload.id, household.id, stamp),
+  const event: CalendarEvent = createRow(payload.id, household.id, stamp, {
     ...EVENT_DEFAULTS,
     ...fields,
     member_ids: resolveMemberIds(fields.member_ids ?? [], context),
-  };
+  });
   assertValidTimes(event);
   assertIdUnused(store, 'events', event.id);
 

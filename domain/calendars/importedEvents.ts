@@ -3,7 +3,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 
 import { DomainError } from '../errors';
 import { normalizeLine } from '../input/text';
-import { createBaseRow } from '../sync/row';
+import { createRow } from '../sync/row';
 import { requireRow, type RowStore } from '../sync/rowStore';
 import { addMs, pickEarlier } from '../time/timestamps';
 import { EVENT_DEFAULTS, TIME_FIELDS } from './eventOps';
@@ -115,12 +115,13 @@ export function replaceSourceEvents(
 
   for (const row of staleRows) store.remove('events', row.id);
   for (const { event, row } of changes) {
-    const baseRow = row ?? {
-      ...createBaseRow(createId(), source.household_id, now),
-      ...EVENT_DEFAULTS,
-      source_id: sourceId,
-      member_ids: source.member_ids,
-    };
+    const baseRow =
+      row ??
+      createRow(createId(), source.household_id, now, {
+        ...EVENT_DEFAULTS,
+        source_id: sourceId,
+        member_ids: source.member_ids,
+      });
     store.put('events', { ...baseRow, ...event, updated_at: now });
   }
 

@@ -5,7 +5,7 @@ import { resolveMemberIds } from '../households/members';
 import { isPremium } from '../households/plan';
 import { assertAdult } from '../households/roles';
 import type { OpPayload } from '../sync/protocol';
-import { createBaseRow, mergeFields } from '../sync/row';
+import { createRow, mergeFields } from '../sync/row';
 import { assertIdUnused, requireRow, type RowStore } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { newSourceSchema, sourceChangesSchema } from './schemas';
@@ -19,8 +19,7 @@ type NewSource = Pick<CalendarSource, 'id' | 'household_id' | 'member_id' | 'pro
 
 /** A source is private, and about the member who connected it, unless `fields` say otherwise. */
 export function createSource(fields: NewSource, stamp: string): CalendarSource {
-  return {
-    ...createBaseRow(fields.id, fields.household_id, stamp),
+  return createRow(fields.id, fields.household_id, stamp, {
     shared: false,
     write_target: false,
     busy_only: false,
@@ -32,7 +31,7 @@ export function createSource(fields: NewSource, stamp: string): CalendarSource {
     last_error: null,
     ...fields,
     member_ids: fields.member_ids?.length ? fields.member_ids : [fields.member_id],
-  };
+  });
 }
 
 function eraseEvents(store: RowStore, sourceId: string): void {

@@ -1,7 +1,7 @@
 import { parseInput } from '../errors';
 import { assertAdult } from '../households/roles';
 import type { OpPayload } from '../sync/protocol';
-import { createBaseRow, mergeFields } from '../sync/row';
+import { createRow, mergeFields } from '../sync/row';
 import { assertIdUnused, requireRow } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { cardChangesSchema, cardCodeSchema, cardFieldsSchema } from './schemas';
@@ -10,7 +10,7 @@ export function insertCard(payload: OpPayload, { store, actor, household, stamp 
   assertAdult(actor, 'add loyalty cards');
   const fields = parseInput(cardFieldsSchema, payload);
   assertIdUnused(store, 'loyalty_cards', payload.id);
-  store.put('loyalty_cards', { ...createBaseRow(payload.id, household.id, stamp), ...fields, deleted_at: null });
+  store.put('loyalty_cards', createRow(payload.id, household.id, stamp, { ...fields, deleted_at: null }));
 }
 
 /** `number` and `format` are always stamped together, so concurrent edits never leave a mismatched pair. */

@@ -1,5 +1,5 @@
 import { createAisleOrder } from '../shopping/aisleOrder';
-import { createBaseRow } from '../sync/row';
+import { createRow } from '../sync/row';
 import type { RowStore } from '../sync/rowStore';
 import { addMember } from './members';
 import type { Household } from './types';
@@ -12,15 +12,14 @@ interface NewHousehold {
 }
 
 export function createHousehold(store: RowStore, { id, name, timeZone, owner }: NewHousehold, now: string): Household {
-  const household: Household = {
-    ...createBaseRow(id, id, now),
+  const household: Household = createRow(id, id, now, {
     name,
     owner_id: owner.id,
     plan: 'free',
     plan_expires_at: null,
     time_zone: timeZone,
     former_member_ids: [],
-  };
+  });
   store.put('households', household);
   store.put('aisle_orders', createAisleOrder(id, now));
   addMember(

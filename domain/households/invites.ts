@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import { DomainError } from '../errors';
-import { createBaseRow, overwriteFields } from '../sync/row';
+import { createRow, overwriteFields } from '../sync/row';
 import { requireRow, type Criteria, type RowStore } from '../sync/rowStore';
 import { addMs } from '../time/timestamps';
 import { addMember } from './members';
@@ -49,13 +49,12 @@ export function createInvite(
     // A member has at most one pending invite, so a second code can never take over their row.
     revokePendingInvites(store, now, { member_id: fields.member_id });
   }
-  const invite: Invite = {
-    ...createBaseRow(fields.id, actor.household_id, now),
+  const invite: Invite = createRow(fields.id, actor.household_id, now, {
     ...fields,
     created_by: actor.id,
     expires_at: addMs(now, millisecondsInWeek),
     status: 'pending',
-  };
+  });
   store.put('invites', invite);
   return invite;
 }

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import { pickLeastUsedColor } from '../colors';
 import { DomainError } from '../errors';
-import { createBaseRow } from '../sync/row';
+import { createRow } from '../sync/row';
 import type { RowStore } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import type { Member } from './types';
@@ -17,13 +17,12 @@ export function addMember(store: RowStore, fields: NewMember, now: string): Memb
   if (members.length >= MAX_MEMBER_COUNT) {
     throw new DomainError(409, 'household_full', `A household holds at most ${MAX_MEMBER_COUNT} members`);
   }
-  const member: Member = {
-    ...createBaseRow(fields.id, fields.household_id, now),
+  const member: Member = createRow(fields.id, fields.household_id, now, {
     ...fields,
     color: pickLeastUsedColor(members.map(({ color }) => color)),
     push_enabled: true,
     reminder_fallback: false,
-  };
+  });
   store.put('members', member);
   return member;
 }

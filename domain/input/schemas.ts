@@ -9,7 +9,7 @@ export const idSchema = z.guid().toLowerCase();
 /** Normalizes to `toISOString` form, so that timestamps compare correctly as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((value) => new Date(value).toISOString())
+  .transform((value) => (/\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString()))
   .refine((value) => value >= MIN_TIMESTAMP && value < MAX_TIMESTAMP, 'year must be from 1900 to 2999');
 
 export const colorSchema = z

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { DomainError } from '../errors';
 import { isPremium } from '../households/plan';
 import type { Household } from '../households/types';
-import { createBaseRow, overwriteFields } from '../sync/row';
+import { createRow, overwriteFields } from '../sync/row';
 import { assertIdUnused, type RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { toWallClock } from '../time/wallClock';
@@ -38,5 +38,5 @@ export function consumeImport({ store, household, opId, now }: OpContext): void 
   const quota = findQuota(store, month);
   if (quota) return store.put('import_quotas', overwriteFields(quota, { count: quota.count + 1 }, now));
   assertIdUnused(store, 'import_quotas', opId);
-  store.put('import_quotas', { ...createBaseRow(opId, household.id, now), month, count: 1 });
+  store.put('import_quotas', createRow(opId, household.id, now, { month, count: 1 }));
 }

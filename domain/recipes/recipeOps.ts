@@ -1,7 +1,7 @@
 import { parseInput } from '../errors';
 import { assertAdult } from '../households/roles';
 import type { OpPayload } from '../sync/protocol';
-import { createBaseRow, mergeFields } from '../sync/row';
+import { createRow, mergeFields } from '../sync/row';
 import { assertIdUnused, requireRow } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { assignAisles } from './ingredients';
@@ -15,17 +15,19 @@ export function insertRecipe(payload: OpPayload, context: OpContext): void {
   // Before the quota, so that a repeated save of the month's last import is a 409 rather than a 402.
   assertIdUnused(store, 'recipes', payload.id);
   if (fields.imported) consumeImport(context);
-  store.put('recipes', {
-    ...createBaseRow(payload.id, household.id, stamp),
-    title: fields.title,
-    source_url: fields.source_url ?? null,
-    servings: fields.servings ?? null,
-    ingredients: assignAisles(fields.ingredients ?? []),
-    steps: fields.steps ?? [],
-    imported: fields.imported,
-    image_id: fields.image_id,
-    deleted_at: null,
-  });
+  store.put(
+    'recipes',
+    createRow(payload.id, household.id, stamp, {
+      title: fields.title,
+      source_url: fields.source_url ?? null,
+      servings: fields.servings ?? null,
+      ingredients: assignAisles(fields.ingredients ?? []),
+      steps: fields.steps ?? [],
+      imported: fields.imported,
+      image_id: fields.image_id,
+      deleted_at: null,
+    }),
+  );
 }
 
 export function updateRecipe(payload: OpPayload, { store, actor, stamp }: OpContext): void {

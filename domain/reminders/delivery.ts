@@ -1,5 +1,5 @@
 import type { Member } from '../households/types';
-import { createBaseRow } from '../sync/row';
+import { createRow } from '../sync/row';
 import type { RowReader, RowStore } from '../sync/rowStore';
 import { isUnfinished } from '../tasks/status';
 import type { Task } from '../tasks/types';
@@ -32,7 +32,7 @@ export function hasReachedAssignee(reader: RowReader, task: Task): boolean {
 export function confirmDelivery(store: RowStore, memberId: string, version: number, now: string): void {
   const member = store.get('members', memberId);
   if (!member || version <= getConfirmedVersion(store, memberId)) return;
-  store.put('delivery_receipts', { ...createBaseRow(memberId, member.household_id, now), confirmed_version: version });
+  store.put('delivery_receipts', createRow(memberId, member.household_id, now, { confirmed_version: version }));
 }
 
 /** Whether a reminder that has reached none of the member's phones goes to their sign-in address. */

@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import type { Household } from '../households/types';
-import { createBaseRow } from '../sync/row';
+import { createRow } from '../sync/row';
 import type { RowStore } from '../sync/rowStore';
 import { addMs } from '../time/timestamps';
 import type { InboxNotice } from './types';
@@ -20,10 +20,12 @@ export function addReassignmentNotice(
   taskCount: number,
   now: string,
 ): void {
-  store.put('inbox_notices', {
-    ...createBaseRow(formerMemberId, household.id, now),
-    recipient_id: household.owner_id,
-    kind: 'tasks_reassigned',
-    task_count: taskCount,
-  });
+  store.put(
+    'inbox_notices',
+    createRow(formerMemberId, household.id, now, {
+      recipient_id: household.owner_id,
+      kind: 'tasks_reassigned',
+      task_count: taskCount,
+    }),
+  );
 }

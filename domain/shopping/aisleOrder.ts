@@ -3,7 +3,7 @@ import { union } from 'es-toolkit';
 import { parseInput } from '../errors';
 import { assertAdult } from '../households/roles';
 import type { OpPayload } from '../sync/protocol';
-import { createBaseRow, isLive, mergeOverDefaults } from '../sync/row';
+import { createRow, isLive, mergeOverDefaults } from '../sync/row';
 import { requireRow, type RowStore } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { aisleOrderChangesSchema } from './schemas';
@@ -19,7 +19,7 @@ export function isDefaultAisle(aisle: string): aisle is DefaultAisle {
 }
 
 export function createAisleOrder(householdId: string, now: string): AisleOrder {
-  return { ...createBaseRow(householdId, householdId, now), aisles: [...DEFAULT_AISLES] };
+  return createRow(householdId, householdId, now, { aisles: [...DEFAULT_AISLES] });
 }
 
 /** The household's aisles in order. The keyword table needs the default ones, so any left out come last. */

@@ -1,6 +1,6 @@
 import { DomainError, parseInput } from '../errors';
 import type { OpDraft, OpPayload } from '../sync/protocol';
-import { createBaseRow, getFieldStamp, mergeFields } from '../sync/row';
+import { createRow, getFieldStamp, mergeFields } from '../sync/row';
 import { assertIdUnused, createIdQueries, requireRow, type RowQuery } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { pickEarlier, pickLater } from '../time/timestamps';
@@ -29,20 +29,22 @@ export function insertItem(payload: OpPayload, context: OpContext): void {
   const history = recordNameUse({ name, addCountChange: 1, chosenAisle }, context);
   const log: LogEntry[] = [{ kind: 'add', id, at: stamp, quantity }];
   if (done) log.push({ kind: 'tick', id, at: stamp });
-  store.put('shopping_items', {
-    ...createBaseRow(id, household.id, stamp),
-    name,
-    quantity,
-    aisle: history.aisle ?? aisle ?? guessAisle(name, language),
-    done,
-    recipe_id: recipe_id && store.get('recipes', recipe_id) ? recipe_id : null,
-    added_by: actor.id,
-    deleted_at: null,
-    log,
-    match_key: null,
-    merged_into: null,
-    relisted_at: null,
-  });
+  store.put(
+    'shopping_items',
+    createRow(id, household.id, stamp, {
+      name,
+      quantity,
+      aisle: history.aisle ?? aisle ?? guessAisle(name, language),
+      done,
+      recipe_id: recipe_id && store.get('recipes', recipe_id) ? recipe_id : null,
+      added_by: actor.id,
+      deleted_at: null,
+      log,
+      match_key: null,
+      merged_into: null,
+      relisted_at: null,
+    }),
+  );
   mergeIfDuplicate(id, context);
 
   const item = resolveItem(store, id);

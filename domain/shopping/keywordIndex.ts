@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
 import { foldText } from '../input/text';
+import { memoizeBounded } from '../memoizeBounded';
 import type { DefaultAisle } from './aisleOrder';
 import { listWords, stemWords } from './names';
 
@@ -32,18 +33,10 @@ const MIN_COMPOUND_PART_LENGTH = 3;
 const COMPOUND_ENDINGS = ['', 'n', 'e', 'en', 'er'];
 
 // One name is looked up as dozens of overlapping phrases, which share their words.
-const MAX_CACHED_STEM_COUNT = 10_000;
-const stemsByWord = new Map<string, string>();
-
-function getWordStem(word: string): string {
-  if (stemsByWord.size >= MAX_CACHED_STEM_COUNT) stemsByWord.clear();
-  const stem = stemsByWord.get(word) ?? stemWords(foldText(word));
-  stemsByWord.set(word, stem);
-  return stem;
-}
+const getWordStem = memoizeBounded((word: string) => stemWords(foldText(word)));
 
 function getPhraseStem(phrase: string): string {
-  return phrase.trim().split(' ').map(getWordStem).join(' ');
+  return phrase.replace(/[^ ]+/g, (word) => getWordStem(word)).trim();
 }
 
 /** Aisles by phrase. A phrase as written outranks its stem, which tells "pâté" from "pâtes". */

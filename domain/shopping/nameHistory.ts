@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { createBaseRow, mergeFields } from '../sync/row';
+import { createRow, mergeFields } from '../sync/row';
 import type { RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { addMs, pickEarlier } from '../time/timestamps';
@@ -23,13 +23,14 @@ interface NameUse {
 
 export function recordNameUse({ name, addCountChange = 0, chosenAisle }: NameUse, context: OpContext): ShoppingName {
   const { store, household, opId, stamp } = context;
-  const history = findNameHistory(store, name) ?? {
-    ...createBaseRow(opId, household.id, stamp),
-    name_key: getNameKey(name),
-    name,
-    add_count: 0,
-    aisle: null,
-  };
+  const history =
+    findNameHistory(store, name) ??
+    createRow(opId, household.id, stamp, {
+      name_key: getNameKey(name),
+      name,
+      add_count: 0,
+      aisle: null,
+    });
   const counted = {
     ...history,
     add_count: Math.max(0, history.add_count + addCountChange),

@@ -1,3 +1,5 @@
+import { memoizeBounded } from '../memoizeBounded';
+
 /** Plurals that name a different product from their singular. */
 const DISTINCT_PLURALS = ['peppers', 'mints'];
 
@@ -21,10 +23,10 @@ export function stemWords(text: string): string {
 }
 
 /** Two names are the same item when their keys are equal. Accents count, since pâté is not pâtes. */
-export function getNameKey(name: string): string {
+export const getNameKey = memoizeBounded((name: string): string => {
   const plainName = name.normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
   return DISTINCT_PLURALS.includes(plainName) ? plainName : stemWords(plainName);
-}
+});
 
 /** The words of `text` in lower case, without punctuation. */
 export function listWords(text: string): string[] {

@@ -11,8 +11,8 @@ export class OverlayStore implements RowStore {
   constructor(private readonly base: RowReader) {}
 
   get<Table extends TableName>(table: Table, id: string): Tables[Table] | undefined {
-    const writes = this.getWrites(table);
-    return writes.has(id) ? (writes.get(id) ?? undefined) : this.base.get(table, id);
+    const row = this.getWrites(table).get(id);
+    return row === undefined ? this.base.get(table, id) : (row ?? undefined);
   }
 
   find<Table extends TableName>(table: Table, criteria: Criteria<Tables[Table]>): Tables[Table][] {
@@ -33,9 +33,11 @@ export class OverlayStore implements RowStore {
   }
 
   listWrites(): RowWrite[] {
-    return [...this.writesByTable].flatMap(([table, writes]) =>
-      [...writes].map(([id, row]) => ({ table, id, row }) as RowWrite),
-    );
+    const writes: RowWrite[] = [];
+    this.writesByTable.forEach((rowsById, table) => {
+      rowsById.forEach((row, id) => writes.push({ table, id, row } as RowWrite));
+    });
+    return writes;
   }
 
   private getWrites<Table extends TableName>(table: Table): Map<string, Tables[Table] | null> {

@@ -4,7 +4,7 @@ import { assertAllowed, DomainError, parseInput } from '../errors';
 import { resolveAssigneeId } from '../households/members';
 import { isAdult } from '../households/roles';
 import type { OpDraft, OpPayload } from '../sync/protocol';
-import { createBaseRow, mergeFields, overwriteFields } from '../sync/row';
+import { createRow, mergeFields, overwriteFields } from '../sync/row';
 import { assertIdUnused, createIdQueries, requireRow, type RowQuery, type RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { addMs, pickEarlier, pickLater } from '../time/timestamps';
@@ -111,8 +111,7 @@ export function insertCompletion(payload: OpPayload, context: OpContext): void {
   if (transition) saveTask(store, advanced, actor.id);
 
   const previousLatest = store.find('task_completions', { task_id: taskId, is_latest: true });
-  const completion: TaskCompletion = {
-    ...createBaseRow(payload.id, household.id, stamp),
+  const completion: TaskCompletion = createRow(payload.id, household.id, stamp, {
     ...credit,
     task_id: taskId,
     occurrence_due_at: dueAt,
@@ -120,7 +119,7 @@ export function insertCompletion(payload: OpPayload, context: OpContext): void {
     is_latest: true,
     is_pinned: getTaskExpiry(advanced) === null,
     transition,
-  };
+  });
   store.put('task_completions', completion);
   markLatestCompletion(store, advanced, [completion, ...previousLatest], stamp);
 }

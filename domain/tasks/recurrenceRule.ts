@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { memoizeBounded } from '../memoizeBounded';
+
 export const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'] as const;
 export const WEEKDAYS = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'] as const;
 export const MAX_INTERVAL = 999;
@@ -26,7 +28,7 @@ const partsSchema = z.strictObject({
 });
 
 /** Parses the supported RRULE subset, ignoring case and spaces. Returns null for anything else. */
-export function parseRecurrenceRule(text: string): RecurrenceRule | null {
+export const parseRecurrenceRule = memoizeBounded((text: string): Readonly<RecurrenceRule> | null => {
   const pairs = text
     .toUpperCase()
     .replace(/\s/g, '')
@@ -41,7 +43,7 @@ export function parseRecurrenceRule(text: string): RecurrenceRule | null {
   if (!parts || (parts.BYDAY.length > 0 && parts.FREQ !== 'WEEKLY')) return null;
   const weekdays = WEEKDAYS.filter((weekday) => parts.BYDAY.includes(weekday));
   return { frequency: parts.FREQ, interval: parts.INTERVAL, weekdays };
-}
+});
 
 export function formatRecurrenceRule({ frequency, interval, weekdays }: RecurrenceRule): string {
   const parts = [`FREQ=${frequency}`];

@@ -4,7 +4,7 @@ import { assertAllowed, DomainError, parseInput } from '../errors';
 import { resolveAssigneeId, resolveMemberIds } from '../households/members';
 import { assertAdult } from '../households/roles';
 import type { OpDraft, OpPayload } from '../sync/protocol';
-import { createBaseRow, mergeFields, overwriteFields } from '../sync/row';
+import { createRow, mergeFields, overwriteFields } from '../sync/row';
 import { assertIdUnused, requireRow, type RowQuery } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { canChangeStatus } from './permissions';
@@ -34,8 +34,7 @@ export function insertTask(payload: OpPayload, context: OpContext): void {
     throw new DomainError(422, 'invalid_input', 'due_at: is required when recurrence_rule is set');
   }
   assertIdUnused(store, 'tasks', payload.id);
-  const task: Task = {
-    ...createBaseRow(payload.id, household.id, stamp),
+  const task: Task = createRow(payload.id, household.id, stamp, {
     ...startSchedule(fields.due_at ?? null, fields.recurrence_rule ?? null, household.time_zone),
     ...OPEN_STATUS,
     title: fields.title,
@@ -49,7 +48,7 @@ export function insertTask(payload: OpPayload, context: OpContext): void {
     category: fields.category ?? null,
     delivery_version: null,
     deleted_at: null,
-  };
+  });
   saveTask(store, task, actor.id);
 }
 

@@ -4,7 +4,7 @@ import { replaceGoogleSources } from '../../../domain/calendars/googleAccounts';
 import type { GoogleAccount } from '../../../domain/calendars/types';
 import { DomainError } from '../../../domain/errors';
 import { assertAdult } from '../../../domain/households/roles';
-import { createBaseRow } from '../../../domain/sync/row';
+import { createRow } from '../../../domain/sync/row';
 import { requireRow } from '../../../domain/sync/rowStore';
 import type { Membership } from '../../auth/authenticate';
 import type { ServerContext } from '../../context';
@@ -54,18 +54,9 @@ export async function connectGoogleAccount(
   return runSyncedTransaction(context, async ({ database, changeHousehold }) => {
     const account = await changeHousehold(householdId, (store, now) => {
       assertAdult(requireRow(store, 'members', member.id), 'manage calendars');
-      const [baseRow = createBaseRow(newId, householdId, now)] = store.find('google_accounts', {
-        member_id: member.id,
-        email,
-      });
-      const row = {
-        ...baseRow,
-        member_id: member.id,
-        email,
-        can_write: canWrite,
-        needs_reconnect: false,
-        updated_at: now,
-      };
+      const [existing] = store.find('google_accounts', { member_id: member.id, email });
+      const fields = { member_id: member.id, email, can_write: canWrite, needs_reconnect: false, updated_at: now };
+      const row = existing ? { ...existing, ...fields } : createRow(newId, householdId, now, fields);
       store.put('google_accounts', row);
       replaceGoogleSources(store, row.id, calendars, { now, createId: randomUUID });
       return row;
