@@ -1,42 +1,52 @@
-import { Mutex, once } from 'es-toolkit';
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+import { Mutex } from 'es-toolkit';
 
 import { DomainError } from '../../domain/errors';
-import { loadPackage } from '../loadPackage';
+import { MAX_INPUT_PIXELS } from './imageLimits';
 
-const MAX_SIDE_PIXELS = 1024;
-const MAX_INPUT_PIXELS = 25_000_000;
-const JPEG_QUALITY = 78;
-const TIMEOUT_SECONDS = 5;
-const ALLOWED_FORMATS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'];
+const IDLE_TIMEOUT_MS = 20_000;
 
-const loadSharp = once(() => {
-  const sharp = loadPackage<typeof import('sharp').default>('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  // Process-wide. No other decoder, SVG's included, ever sees untrusted bytes.
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({ operation: ALLOWED_FORMATS.map((format) => `VipsForeignLoad${format}`) });
-  return sharp;
-});
-
-// One image at a time bounds memory, and leaves libuv's other threads to DNS lookups and compression.
+// One image at a time bounds memory.
 const decoderMutex = new Mutex();
+let decoder: ChildProcess | undefined;
+let idleTimer: NodeJS.Timeout | undefined;
+
+/** A process rather than a thread: libvips never returns its memory, and a crash in it must not end the server. */
+function startDecoder(): ChildProcess {
+  const child = fork(path.join(__dirname, 'imageProcess.ts'), {
+    cwd: __dirname,
+    execArgv: ['--require', 'tsx/cjs'],
+    serialization: 'advanced',
+  });
+  child.unref();
+  child.channel?.unref();
+  return child;
+}
+
+async function requestJpeg(child: ChildProcess, input: Buffer): Promise<Buffer | null> {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  child.once('exit', abortRequest).send(input);
+  const [jpeg] = (await once(child, 'message', { signal: controller.signal })) as [Buffer | null];
+  child.off('exit', abortRequest);
+  return jpeg;
+}
 
 /** Encodes an image afresh as a small JPEG, so that nothing of the original but its pixels is kept. */
 export async function shrinkImage(input: Buffer): Promise<Buffer> {
-  const sharp = loadSharp();
   await decoderMutex.acquire();
+  clearTimeout(idleTimer);
   try {
-    return await sharp(input, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
-      .timeout({ seconds: TIMEOUT_SECONDS })
-      .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
-      .toBuffer();
-  } catch {
+    if (!decoder?.connected) decoder = startDecoder();
+    const jpeg = await requestJpeg(decoder, input);
+    if (jpeg) return jpeg;
     const message = `The image must be a JPEG, PNG, WebP, GIF or AVIF of at most ${MAX_INPUT_PIXELS} pixels`;
     throw new DomainError(422, 'invalid_image', message);
   } finally {
+    idleTimer = setTimeout(() => decoder?.connected && decoder.disconnect(), IDLE_TIMEOUT_MS).unref();
     decoderMutex.release();
   }
 }
