@@ -1,3 +1,6 @@
+// First, because it compiles only the schemas that are built after it.
+import 'zod/compile';
+
 import { createGoogleIdTokenVerifier } from './auth/googleIdToken';
 import { createGoogleCalendarConfig } from './calendars/google/config';
 import { exitWithError } from './exitWithError';
@@ -25,4 +28,5 @@ async function main(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
 }
 
-main().catch(exitWithError);
+// The prestart script only loads this module. That fills tsx's cache, so the server itself never holds the compiler.
+if (require.main === module) main().catch(exitWithError);

@@ -1,3 +1,6 @@
+// As in server/main.ts. The browser and Jest tests run the schemas uncompiled, as phones do.
+import 'zod/compile';
+
 import { configureGlobal } from 'fast-check';
 import { init } from 'i18next';
 
