@@ -8,17 +8,21 @@ import { serverAreas } from './areas';
 import type { ServerContext } from './context';
 import { createErrorHandler } from './http/errorHandler';
 import { createRequestLog } from './http/requestLog';
+import { createSyncRouter } from './sync/routes';
 
 export function createApp(context: ServerContext): Express {
   const app = express();
-  app.set('etag', false);
+  app.disable('etag');
+  app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUST_PROXY);
   if (context.logger.isLevelEnabled('debug')) app.use(createRequestLog(context.logger));
-  app.use(helmet());
   app.use((_request, response, next) => {
-    response.setHeader('Cache-Control', 'no-store');
+    response.setHeader('Cache-Control', 'no-store').setHeader('X-Content-Type-Options', 'nosniff');
     next();
   });
+  // Before helmet, whose other headers concern pages and are twice the size of an empty sync.
+  app.use(createSyncRouter(context));
+  app.use(helmet());
   for (const area of serverAreas) {
     if (area.createUploadRouter) app.use(area.createUploadRouter(context));
   }

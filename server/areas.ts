@@ -7,11 +7,9 @@ import { mediaArea } from './media/area';
 import { privacyArea } from './privacy/area';
 import { recipeArea } from './recipes/area';
 import { reminderArea } from './reminders/area';
-import { syncArea } from './sync/area';
 import { taskArea } from './tasks/area';
 
 export const serverAreas: ServerArea[] = [
-  syncArea,
   authArea,
   householdArea,
   privacyArea,

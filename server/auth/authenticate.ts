@@ -66,10 +66,10 @@ export function getTokenHash(request: Request): string {
 
 export async function authenticateUser({ pool, getNow }: ServerContext, request: Request): Promise<Caller> {
   const now = getNow();
-  const { rows } = await pool.query<Caller & { expiresAt: Date; language: Language }>({
-    ...SELECT_CALLER,
-    values: [getTokenHash(request), now],
-  });
+  const { rows } = await pool.query<Caller & { expiresAt: Date; language: Language }>(SELECT_CALLER, [
+    getTokenHash(request),
+    now,
+  ]);
   if (!rows[0]) throw createUnauthenticatedError();
   const { expiresAt, language, ...caller } = rows[0];
   await extendSession(pool, caller.sessionId, expiresAt, now);

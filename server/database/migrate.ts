@@ -9,12 +9,17 @@ import type { Logger } from 'pino';
 import { createWorkerLogger } from '../jobs/workerLogger';
 import type { Database } from './pool';
 
-const MIGRATIONS_DIRECTORY = path.join(__dirname, '..', 'migrations');
+export const MIGRATION_OPTIONS = {
+  dir: path.join(__dirname, '..', 'migrations'),
+  direction: 'up',
+  migrationsTable: 'schema_migrations',
+  noLock: true,
+} as const;
 const MIGRATION_LOCK_ID = 6_837_666;
 
 /** Older code would write null into the columns that a newer migration added. */
 async function assertNoUnknownMigration(database: Database): Promise<void> {
-  const knownNames = (await readdir(MIGRATIONS_DIRECTORY)).map((fileName) => path.parse(fileName).name);
+  const knownNames = (await readdir(MIGRATION_OPTIONS.dir)).map((fileName) => path.parse(fileName).name);
   const { rows } = await database.query<{ name: string }>('select name from schema_migrations where name <> all($1)', [
     knownNames,
   ]);
@@ -29,14 +34,7 @@ export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void>
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await migrateJobQueue({ pgPool: pool, logger: createWorkerLogger(logger) });
-    await runMigrationFiles({
-      dbClient: client,
-      dir: MIGRATIONS_DIRECTORY,
-      direction: 'up',
-      migrationsTable: 'schema_migrations',
-      noLock: true,
-      log: (message) => logger.debug(message),
-    });
+    await runMigrationFiles({ ...MIGRATION_OPTIONS, dbClient: client, log: (message) => logger.debug(message) });
     await assertNoUnknownMigration(client);
   } finally {
     // Closing the connection releases the lock.

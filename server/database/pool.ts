@@ -9,12 +9,18 @@ import { isDatabaseUnavailable } from './errors';
 export type Database = Pick<Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg falls back to $USER, which may be unset. psql uses the operating system's user.
 pg.defaults.user ||= userInfo().username;
 
 export function buildConnectionConfig(databaseUrl: string): PoolConfig {
-  return { connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true };
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
 }
 
 export function createPool(databaseUrl: string, logger: Logger, config: PoolConfig = {}): Pool {

@@ -7,7 +7,7 @@ import { disconnectGoogleAccounts } from '../calendars/disconnectGoogleAccounts'
 import type { ServerContext } from '../context';
 import { changeHousehold, runSyncedTransaction } from '../sync/householdTransaction';
 
-/** Erases the household and, by cascade, every row that belongs to it. The members' accounts remain. */
+/** Erases the household and every row that belongs to it. The members' accounts remain. */
 export async function deleteHousehold(
   context: ServerContext,
   { householdId, member }: Membership,
@@ -26,6 +26,7 @@ export async function deleteHousehold(
   await runSyncedTransaction(context, async (transaction) => {
     // Checked again under the lock, because ownership may have changed meanwhile.
     await transaction.changeHousehold(householdId, assertDeletionAllowed);
+    await transaction.database.query('delete from op_ledger where household_id = $1', [householdId]);
     await transaction.database.query('delete from households where id = $1', [householdId]);
   });
   context.notifier.publishAccessChange(householdId);

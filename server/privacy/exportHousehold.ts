@@ -1,65 +1,82 @@
+import { chunk } from 'es-toolkit';
+
 import { listAudiences } from '../../domain/households/roles';
-import { TABLE_NAMES } from '../../domain/sync/tables';
+import { TABLE_NAMES, type TableName } from '../../domain/sync/tables';
 import { readAccount } from '../auth/accounts';
 import type { MemberCaller } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/pool';
 
-const ROW_BATCH_SIZE = 1000;
+const ROW_BATCH_SIZE = 500;
 const RECIPE_BATCH_SIZE = 50;
 const IMAGE_BATCH_SIZE = 10;
 
 interface ExportedTable {
   name: string;
-  /** Selects the table's rows, each with its `id`. It ends in a WHERE clause. */
-  query: string;
+  /** An SQL expression for a row's JSON. */
+  rowSql: string;
+  /** An SQL condition on `values`. */
+  condition: string;
   values: unknown[];
+  omittedFields: string[];
   batchSize: number;
 }
 
 /** The audience rule is that of `GET /sync`. Expiry is ignored, so old history and deleted rows are included. */
-function listExportedTables({ tableColumns }: ServerContext, { householdId, member }: MemberCaller): ExportedTable[] {
-  const syncedTables = TABLE_NAMES.map((name) => ({
+function describeSyncedTable(name: TableName, { householdId, member }: MemberCaller): ExportedTable {
+  return {
     name,
-    query: `select ${tableColumns[name].selectList} from ${name} where household_id = $1 and sync_audience = any($2)`,
+    rowSql: 'sync_json::json',
+    condition: 'household_id = $1 and sync_audience = any($2)',
     values: [householdId, listAudiences(member)],
+    // A pending invite's code would admit anyone who is sent the file.
+    omittedFields: name === 'invites' ? ['field_stamps', 'code'] : ['field_stamps'],
     batchSize: name === 'recipes' ? RECIPE_BATCH_SIZE : ROW_BATCH_SIZE,
-  }));
-  const media = {
+  };
+}
+
+function describeMediaTable({ householdId }: MemberCaller): ExportedTable {
+  const dataUrlSql = `'data:image/jpeg;base64,' || translate(encode(content, 'base64'), chr(10), '')`;
+  return {
     name: 'media',
-    query: `select id, uploaded_at, 'data:image/jpeg;base64,' || translate(encode(content, 'base64'), chr(10), '') as data_url
-            from media where household_id = $1`,
+    rowSql: `json_build_object('id', id, 'uploaded_at', uploaded_at, 'data_url', ${dataUrlSql})`,
+    condition: 'household_id = $1',
     values: [householdId],
+    omittedFields: [],
     batchSize: IMAGE_BATCH_SIZE,
   };
-  return [...syncedTables, media];
+}
+
+function serializeRow(row: Record<string, unknown>, omittedFields: string[]): string {
+  for (const field of omittedFields) row[field] = undefined;
+  return `\n${JSON.stringify(row)}`;
 }
 
 /** Each batch is a query of its own, so a slow download holds no database connection. */
-async function* generateRows(database: Database, { name, query, values, batchSize }: ExportedTable) {
-  // A pending invite's code would admit anyone who is sent the file.
-  const omittedFields = name === 'invites' ? '{field_stamps,code}' : '{field_stamps}';
-  const lastIdParameter = `$${values.length + 1}::uuid`;
-  let lastId: string | null = null;
-  for (;;) {
-    const { rows }: { rows: { id: string; json: string }[] } = await database.query(
-      `select id, (to_jsonb(exported) - '${omittedFields}'::text[])::text as json from (
-         ${query} and (${lastIdParameter} is null or id > ${lastIdParameter}) order by id limit ${batchSize}
-       ) exported order by id`,
-      [...values, lastId],
+async function* generateRows(database: Database, table: ExportedTable) {
+  const { name, rowSql, condition, values, omittedFields, batchSize } = table;
+  const { rows: idRows } = await database.query<{ id: string }>(`select id from ${name} where ${condition}`, values);
+  const ids = idRows.map(({ id }) => id).sort();
+  let separator = '';
+  for (const batchIds of chunk(ids, batchSize)) {
+    // `offset 0` makes PostgreSQL look up the ids, rather than scan the household for each batch.
+    const { rows } = await database.query<{ row: Record<string, unknown> }>(
+      `select ${rowSql} as row from (select * from ${name} where id = any($${values.length + 1}) offset 0) batch
+       where ${condition} order by id`,
+      [...values, batchIds],
     );
-    const lastRow = rows.at(-1);
-    if (!lastRow) return;
-    yield (lastId === null ? '\n' : ',\n') + rows.map((row) => row.json).join(',\n');
-    lastId = lastRow.id;
+    if (rows.length === 0) continue;
+    yield separator + rows.map(({ row }) => serializeRow(row, omittedFields)).join();
+    separator = ',';
   }
 }
 
 /** Yields one JSON document in parts, with one row on each line. */
 export async function* generateHouseholdExport(context: ServerContext, caller: MemberCaller): AsyncGenerator<string> {
   const account = await readAccount(context.pool, caller.userId);
+  const tables = [...TABLE_NAMES.map((name) => describeSyncedTable(name, caller)), describeMediaTable(caller)];
   yield `{"format":1,"exported_at":"${context.getNow()}","account":${JSON.stringify(account)},"tables":{`;
-  for (const [index, table] of listExportedTables(context, caller).entries()) {
+  for (const [index, table] of tables.entries()) {
     yield `${index === 0 ? '' : ','}\n"${table.name}":[`;
     yield* generateRows(context.pool, table);
     yield ']';

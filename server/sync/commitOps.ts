@@ -1,5 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
+import { uniqBy } from 'es-toolkit';
+
 import { listPrefetchQueries } from '../../domain/sync/applyOp';
 import { applyBatchEntry, isPendingOp, type BatchEntry } from '../../domain/sync/opBatch';
 import type { OpResult } from '../../domain/sync/protocol';
@@ -8,7 +10,7 @@ import type { ServerContext } from '../context';
 import { runInTransaction } from '../database/pool';
 import { createDirectStatements, type CommitStatements } from './commitStatements';
 import { computeChange } from './computeChange';
-import { HouseholdSnapshot } from './householdSnapshot';
+import { getQueryKey, HouseholdSnapshot } from './householdSnapshot';
 import { lockHousehold } from './householdTransaction';
 import type { ReadResult } from './readRows';
 import type { LedgerEntry } from './writeRows';
@@ -48,14 +50,14 @@ async function applySubmissions(
       }
       const { result, isNew } = applyBatchEntry(store, entry, resultsById, { memberId, now });
       results.push(result);
-      if (isNew) ledgerEntries.push({ ...result, member_id: memberId });
+      if (isNew) ledgerEntries.push({ member_id: memberId, ...result });
     }
     return results;
   }
 
   const outcomes: SubmissionOutcome[] = [];
   for (const { tokenHash, entries } of submissions) {
-    const member = membersByTokenHash[tokenHash];
+    const member = membersByTokenHash.get(tokenHash);
     outcomes.push(member ? await applyEntries(entries, member.id) : null);
   }
   return { outcomes, ledgerEntries };
@@ -70,9 +72,10 @@ async function attemptCommit(
 ): Promise<Commit | null> {
   const ops = submissions.flatMap((submission) => submission.entries.filter(isPendingOp));
   const snapshot = new HouseholdSnapshot(householdId);
+  const opQueries = uniqBy(ops.flatMap(listPrefetchQueries), getQueryKey);
   const read = await readRows({
     snapshot,
-    queries: [{ table: 'households', criteria: { id: householdId } }, ...ops.flatMap(listPrefetchQueries)],
+    queries: [{ table: 'households', criteria: { id: householdId } }, ...opQueries],
     opRequests: {
       tokenHashes: submissions.map((submission) => submission.tokenHash),
       opIds: ops.map((op) => op.id),

@@ -79,7 +79,8 @@ export class CommitQueue {
   /** Single ops of one kind need the same SQL, so those of different households can share it. */
   private chooseStatements(group: QueuedSubmission[]): CommitStatements {
     const [entry, ...otherEntries] = group.flatMap(({ entries }) => entries);
-    if (entry && isPendingOp(entry) && otherEntries.length === 0 && !COSTLY_TABLES.includes(entry.table)) {
+    const isSingleOp = entry && isPendingOp(entry) && otherEntries.length === 0;
+    if (isSingleOp && this.queuesByHousehold.size > 1 && !COSTLY_TABLES.includes(entry.table)) {
       return this.getBatchedStatements(`${entry.op} ${entry.table}`);
     }
     return createDirectStatements(this.context.pool, this.context.tableColumns);

@@ -3,8 +3,11 @@ import { MemoryStore } from '../../domain/sync/memoryStore';
 import type { Criteria, RowQuery, RowReader } from '../../domain/sync/rowStore';
 import type { TableName, Tables } from '../../domain/sync/tables';
 
+/** NUL separates the parts, because no stored text contains it. */
 export function getQueryKey({ table, criteria }: RowQuery): string {
-  return table + JSON.stringify(criteria);
+  let key: string = table;
+  for (const field in criteria) key += `\0${field}\0${criteria[field as keyof typeof criteria]}`;
+  return key;
 }
 
 /**
@@ -30,8 +33,8 @@ export class HouseholdSnapshot implements RowReader {
     return this.rows.find(table, criteria).filter((row) => row.household_id === this.householdId);
   }
 
-  addRows<Table extends TableName>(table: Table, rows: Tables[Table][]): void {
-    for (const row of rows) this.rows.put(table, row);
+  addRow<Table extends TableName>(table: Table, row: Tables[Table]): void {
+    this.rows.put(table, row);
   }
 
   markLoaded(queries: RowQuery[]): void {

@@ -17,8 +17,10 @@ import { MAX_SYNC_WAIT_SECONDS } from '../../domain/sync/protocol';
 import { wakeSnoozedTasks } from '../../domain/tasks/snooze';
 import { authenticateMember, type Membership } from '../auth/authenticate';
 import type { ServerContext } from '../context';
+import { sendJsonText } from '../http/sendJsonText';
 import { changeHousehold } from './householdTransaction';
 import { readPage, type SyncPage } from './readPage';
+import { serializeSyncResponse } from './serializeSyncResponse';
 import { waitForChange } from './waitForChange';
 
 const querySchema = z.object({
@@ -28,7 +30,7 @@ const querySchema = z.object({
 });
 
 function createEmptyPage(version: number): SyncPage {
-  return { version, hasMore: false, rowsJson: '{}', removedJson: '{}', appliedJson: '[]' };
+  return { version, hasMore: false, changes: [], appliedOpIds: [] };
 }
 
 /** The receipt that the caller's own cursor caused is no news to them, so it waits for the next change. */
@@ -42,12 +44,16 @@ function serializePage(
   { head, member }: Membership,
   isReset: boolean,
   now: string,
-): string {
-  const cursor = encodeCursor(advancePosition(start, page.version, page.hasMore), head, member);
-  return (
-    `{"cursor":"${cursor}","more":${page.hasMore},"reset":${isReset},"server_time":"${now}","member_id":"${member.id}",` +
-    `"rows":${page.rowsJson},"removed":${page.removedJson},"applied":${page.appliedJson}}`
-  );
+): Buffer {
+  const fields = {
+    cursor: encodeCursor(advancePosition(start, page.version, page.hasMore), head, member),
+    more: page.hasMore,
+    reset: isReset,
+    server_time: now,
+    member_id: member.id,
+    applied: page.appliedOpIds,
+  };
+  return serializeSyncResponse(fields, page.changes);
 }
 
 /** Serves `GET /sync`. Each pass authenticates again, so a held request never outlives the caller's access. */
@@ -89,7 +95,7 @@ export async function handlePull(context: ServerContext, request: Request, respo
     const page = isUpToDate ? createEmptyPage(start.rowVersion) : await readPage(context, caller, start);
     if (page) {
       const isReset = Boolean(since) && position === null;
-      response.type('json').end(serializePage(page, start, caller, isReset, context.getNow()));
+      sendJsonText(response, serializePage(page, start, caller, isReset, context.getNow()));
       return;
     }
   }

@@ -1,4 +1,4 @@
-import { groupBy, pickBy, sortBy, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import type { Member } from '../../domain/households/types';
 import type { OpResult } from '../../domain/sync/protocol';
@@ -7,7 +7,7 @@ import type { TableName, Tables } from '../../domain/sync/tables';
 import { getOnlyRow } from '../database/getOnlyRow';
 import type { Database } from '../database/pool';
 import { createStatementCache } from '../database/preparedStatement';
-import { getQueryKey, type HouseholdSnapshot } from './householdSnapshot';
+import type { HouseholdSnapshot } from './householdSnapshot';
 import type { TableColumns } from './tableColumns';
 
 export interface ReadRequest {
@@ -21,7 +21,7 @@ export interface ReadRequest {
 export interface ReadResult {
   /** The household's version, or null if it does not exist. */
   version: number | null;
-  membersByTokenHash: Partial<Record<string, Member>>;
+  membersByTokenHash: Map<string, Member>;
   ledger: OpResult[];
 }
 
@@ -30,87 +30,81 @@ interface QueryGroup {
   key: string;
   table: TableName;
   fields: string[];
-  valueLists: unknown[][];
+  criteriaList: Record<string, unknown>[];
 }
 
 interface StatementRow {
-  versionsByHousehold: Partial<Record<string, number>>;
-  membersByTokenHash: Record<string, Member>;
-  ledger: (OpResult & { household_id: string })[];
-  /** One list for each QueryGroup. */
-  rowLists: Tables[TableName][][];
+  source: 'change_logs' | 'sessions' | 'op_ledger' | TableName;
+  household_id: string;
+  /** A session's token hash, or a synced row's id. */
+  key: string;
+  json: string;
 }
 
 const FIXED_PARAMETER_COUNT = 4;
 const getStatement = createStatementCache();
 
-/** Ids are looked up across households, so that another household's id is refused rather than reused. */
-function listScopedQueries({ snapshot, queries }: ReadRequest): RowQuery[] {
-  return queries.map((query) =>
-    'id' in query.criteria
-      ? query
-      : ({ ...query, criteria: { ...query.criteria, household_id: snapshot.householdId } } as RowQuery),
-  );
-}
-
-function groupQueries(queries: RowQuery[]): QueryGroup[] {
-  const queriesByKey = groupBy(uniqBy(queries, getQueryKey), ({ table, criteria }) =>
-    [table, ...Object.keys(criteria)].join(),
-  );
-  const groups = Object.entries(queriesByKey).map(([key, groupedQueries]) => {
-    const [table, ...fields] = key.split(',') as [TableName, ...string[]];
-    const criteriaList: Record<string, unknown>[] = groupedQueries.map((query) => query.criteria);
-    return { key, table, fields, valueLists: fields.map((field) => criteriaList.map((criteria) => criteria[field])) };
-  });
-  return sortBy(groups, ['key']);
+function groupQueries(requests: readonly ReadRequest[]): QueryGroup[] {
+  const groupsByKey = new Map<string, QueryGroup>();
+  for (const { snapshot, queries } of requests) {
+    for (const query of queries) {
+      // Ids are looked up across households, so that another household's id is refused rather than reused.
+      const criteria = query.criteria.id ? query.criteria : { household_id: snapshot.householdId, ...query.criteria };
+      const fields = Object.keys(criteria);
+      const key = `${query.table} ${fields.join()}`;
+      const group = groupsByKey.get(key) ?? { key, table: query.table, fields, criteriaList: [] };
+      group.criteriaList.push(criteria);
+      groupsByKey.set(key, group);
+    }
+  }
+  return sortBy([...groupsByKey.values()], ['key']);
 }
 
 /** `parameters` are arrays, one for each field, that together list the criteria. */
 function buildGroupSql(columns: TableColumns, { table, fields }: QueryGroup, parameters: string[]): string {
-  const { selectList, typesByName } = columns[table];
+  const arrays = fields.map((field, index) => `${parameters[index]}::${columns[table][field]}[]`);
   const conditions = fields.map((field) => `${table}."${field}" = criteria."${field}"`);
-  const lookup = `select ${selectList} from ${table} where ${conditions.join(' and ')}`;
-
   // `offset 0` keeps this one index lookup for each criterion. As a join, or with `= any`, the planner
   // may read all of the household's rows instead.
-  const arrays = fields.map((field, index) => `${parameters[index]}::${typesByName[field]}[]`);
-  return `select matched.* from unnest(${arrays.join(', ')}) criteria("${fields.join('", "')}"), lateral (${lookup} offset 0) matched`;
+  return `
+    select '${table}', matched.*
+    from unnest(${arrays.join(', ')}) criteria("${fields.join('", "')}"),
+      lateral (select household_id, id::text, sync_json from ${table} where ${conditions.join(' and ')} offset 0) matched`;
 }
 
 function buildSql(columns: TableColumns, groups: QueryGroup[]): string {
   let parameterCount = FIXED_PARAMETER_COUNT;
-  const subqueries = groups.map((group) => {
+  const rowQueries = groups.map((group) => {
     const parameters = group.fields.map(() => `$${++parameterCount}`);
-    return `(select coalesce(json_agg(found), '[]') from (${buildGroupSql(columns, group, parameters)}) found)`;
+    return buildGroupSql(columns, group, parameters);
   });
-  return `
-    select
-      (select coalesce(json_object_agg(household_id, version), '{}')
-       from change_logs where household_id = any($1)) as "versionsByHousehold",
-      (select coalesce(json_object_agg(token_hash, member), '{}')
-       from sessions, lateral (
-         select ${columns.members.selectList} from members where members.user_id = sessions.user_id limit 1
-       ) member
-       where token_hash = any($2) and expires_at > $3) as "membersByTokenHash",
-      (select coalesce(json_strip_nulls(json_agg(entry)), '[]')
-       from (select id, household_id, status, error from op_ledger where id = any($4)) entry) as ledger,
-      json_build_array(${subqueries.join(', ')}) as "rowLists"`;
+  return [
+    `select 'change_logs' as source, household_id, null as key, version::text as json
+     from change_logs where household_id = any($1)`,
+    `select 'sessions', household_id, token_hash, sync_json
+     from sessions, lateral (select household_id, sync_json from members where user_id = sessions.user_id offset 0) member
+     where token_hash = any($2) and expires_at > $3`,
+    `select 'op_ledger', household_id, null,
+       json_strip_nulls(json_build_object('id', id, 'status', status, 'error', error))::text
+     from op_ledger where id = any($4)`,
+    ...rowQueries,
+  ].join(' union all ');
 }
 
 /** Gives one request its own household's part of the statement's result. */
-function distributeResult({ snapshot, queries }: ReadRequest, groups: QueryGroup[], result: StatementRow): ReadResult {
-  const isOwnRow = (row: { household_id: string }) => row.household_id === snapshot.householdId;
-  const queriedIds = new Set(queries.map((query) => query.criteria.id));
-  groups.forEach(({ table }, index) => {
-    snapshot.addRows(table, result.rowLists[index]?.filter((row) => isOwnRow(row) || queriedIds.has(row.id)) ?? []);
-  });
-  snapshot.addRows('members', Object.values(result.membersByTokenHash).filter(isOwnRow));
+function distributeRows({ snapshot, queries }: ReadRequest, rows: StatementRow[]): ReadResult {
+  const result: ReadResult = { version: null, membersByTokenHash: new Map(), ledger: [] };
+  for (const { source, household_id: householdId, key, json } of rows) {
+    if (householdId !== snapshot.householdId && !queries.some(({ criteria }) => criteria.id === key)) continue;
+    const value: unknown = JSON.parse(json);
+    if (source === 'change_logs') result.version = value as number;
+    else if (source === 'op_ledger') result.ledger.push(value as OpResult);
+    else if (source === 'sessions') result.membersByTokenHash.set(key, value as Member);
+    else snapshot.addRow(source, value as Tables[TableName]);
+  }
+  for (const member of result.membersByTokenHash.values()) snapshot.addRow('members', member);
   snapshot.markLoaded(queries);
-  return {
-    version: result.versionsByHousehold[snapshot.householdId] ?? null,
-    membersByTokenHash: pickBy(result.membersByTokenHash, isOwnRow),
-    ledger: result.ledger.filter(isOwnRow).map(({ household_id, ...opResult }) => opResult),
-  };
+  return result;
 }
 
 /** Serves the requests of any number of households in one statement, and so from one point in time. */
@@ -119,21 +113,22 @@ export async function readRowsInBatch(
   columns: TableColumns,
   requests: readonly ReadRequest[],
 ): Promise<ReadResult[]> {
-  const groups = groupQueries(requests.flatMap(listScopedQueries));
+  const groups = groupQueries(requests);
   const statement = getStatement(
     groups.map((group) => group.key),
     () => buildSql(columns, groups),
   );
   const opRequests = requests.flatMap((request) => request.opRequests ?? []);
-  const values = [
+  const { rows } = await database.query<StatementRow>(statement, [
     requests.map(({ snapshot }) => snapshot.householdId),
     opRequests.flatMap(({ tokenHashes }) => tokenHashes),
     opRequests.at(-1)?.now,
     opRequests.flatMap(({ opIds }) => opIds),
-    ...groups.flatMap((group) => group.valueLists),
-  ];
-  const result = getOnlyRow(await database.query<StatementRow>({ ...statement, values }));
-  return requests.map((request) => distributeResult(request, groups, result));
+    ...groups.flatMap(({ fields, criteriaList }) =>
+      fields.map((field) => criteriaList.map((criteria) => criteria[field])),
+    ),
+  ]);
+  return requests.map((request) => distributeRows(request, rows));
 }
 
 export async function readRows(database: Database, columns: TableColumns, request: ReadRequest): Promise<ReadResult> {

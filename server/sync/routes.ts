@@ -1,11 +1,12 @@
-import { Router, type Request } from 'express';
+import { json, Router, type Request } from 'express';
 import { LRUCache } from 'lru-cache';
 
 import { assertSameHousehold, decodeOpBatch } from '../../domain/sync/opBatch';
-import type { OpResult, OpsResponse } from '../../domain/sync/protocol';
+import { MAX_OPS_REQUEST_BYTES, type OpResult, type OpsResponse } from '../../domain/sync/protocol';
 import { authenticateMember, getTokenHash } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import { createBurstLimiter } from '../http/rateLimit';
+import { sendJsonText } from '../http/sendJsonText';
 import { CommitQueue } from './commitQueue';
 import { handlePull } from './pull';
 
@@ -41,10 +42,11 @@ export function createSyncRouter(context: ServerContext): Router {
 
   const router = Router();
 
-  router.post('/ops', async (request, response) => {
+  router.post('/ops', json({ limit: MAX_OPS_REQUEST_BYTES }), async (request, response) => {
     const tokenHash = getTokenHash(request);
     await enforceBurstLimit(tokenHash);
-    response.json({ results: await submitOps(request, tokenHash) } satisfies OpsResponse);
+    const results = await submitOps(request, tokenHash);
+    sendJsonText(response, JSON.stringify({ results } satisfies OpsResponse));
   });
 
   router.get('/sync', async (request, response) => {

@@ -23,7 +23,7 @@ export function waitForChange(
 
     // A commit between reading `head` and subscribing sent its notification to nobody.
     pool
-      .query<{ version: number }>({ ...SELECT_VERSION, values: [householdId] })
+      .query<{ version: number }>(SELECT_VERSION, [householdId])
       .then(({ rows }) => handleVersion(rows[0]?.version ?? Infinity), finishWaiting);
 
     function handleVersion(version: number): void {

@@ -1,13 +1,8 @@
+import { uniq } from 'es-toolkit';
+
 import type { RowWrite } from '../../domain/sync/overlayStore';
 import type { OpResult } from '../../domain/sync/protocol';
-import {
-  assignRowVersion,
-  getRowAudience,
-  getRowExpiry,
-  TABLE_NAMES,
-  type TableName,
-  type Tables,
-} from '../../domain/sync/tables';
+import { assignRowVersion, getRowAudience, getRowExpiry, type TableName, type Tables } from '../../domain/sync/tables';
 import { getOnlyRow } from '../database/getOnlyRow';
 import type { Database } from '../database/pool';
 import { createStatementCache } from '../database/preparedStatement';
@@ -39,16 +34,24 @@ const FIXED_PARAMETER_COUNT = 3;
 const IS_CLAIMED = 'record.household_id = any(array(select household_id from claim))';
 const getStatement = createStatementCache();
 
-function createUpsertStep(table: TableName, columnNames: string[], records: unknown[]): WriteStep {
+function buildUpsertSql(table: TableName, fields: string[], parameter: string): string {
+  const fieldNames = fields.map((field) => `"${field}"`);
+  const columnNames = [...fieldNames, 'sync_version', 'sync_audience', 'sync_expires_at', 'sync_json'];
+  return `
+    insert into ${table} (${columnNames.join(', ')})
+    select ${fieldNames.map((name) => `record.${name}`).join(', ')}, stored.*
+    from json_to_recordset(${parameter}) stored(version bigint, audience text, expires_at timestamptz, fields json),
+      json_populate_record(null::${table}, stored.fields) record
+    where ${IS_CLAIMED}
+    on conflict (id) do update set ${columnNames.map((name) => `${name} = excluded.${name}`).join(', ')}
+    where ${table}.household_id = excluded.household_id`;
+}
+
+function createUpsertStep(table: TableName, columns: TableColumns, records: unknown[]): WriteStep {
   return {
     name: `upsert_${table}`,
     records,
-    buildSql: (parameter) => `
-      insert into ${table} (${columnNames.join(', ')})
-      select ${columnNames.join(', ')} from json_populate_recordset(null::${table}, ${parameter}) record
-      where ${IS_CLAIMED}
-      on conflict (id) do update set ${columnNames.map((name) => `${name} = excluded.${name}`).join(', ')}
-      where ${table}.household_id = excluded.household_id`,
+    buildSql: (parameter) => buildUpsertSql(table, Object.keys(columns[table]), parameter),
   };
 }
 
@@ -80,9 +83,9 @@ function createLedgerStep(changeSets: ChangeSet[]): WriteStep {
     name: 'insert_ledger',
     records: changeSets.flatMap((changeSet) =>
       changeSet.ledgerEntries.map((entry) => ({
-        ...entry,
         household_id: changeSet.householdId,
         version: getNewVersion(changeSet),
+        ...entry,
       })),
     ),
     buildSql: (parameter) => `
@@ -112,49 +115,66 @@ function getNewVersion({ baseVersion, writes, ledgerEntries }: ChangeSet): numbe
 
 function buildRowRecord<Table extends TableName>(table: Table, row: Tables[Table], version: number) {
   return {
-    ...assignRowVersion(table, row, version),
-    sync_version: version,
-    sync_audience: getRowAudience(table, row),
-    sync_expires_at: getRowExpiry(table, row) ?? 'infinity',
-    sync_json_length: JSON.stringify(row).length,
+    version,
+    audience: getRowAudience(table, row),
+    expires_at: getRowExpiry(table, row) ?? 'infinity',
+    fields: assignRowVersion(table, row, version),
   };
 }
 
 function listSteps(columns: TableColumns, changeSets: ChangeSet[]): WriteStep[] {
   const writes = changeSets.flatMap(({ householdId, baseVersion, writes: householdWrites }) =>
-    householdWrites.map((write, index) => ({ ...write, household_id: householdId, version: baseVersion + index + 1 })),
+    householdWrites.map((write, index) => ({ household_id: householdId, version: baseVersion + index + 1, ...write })),
   );
   const removals = writes.filter((write) => write.row === null);
-  const writtenTables = TABLE_NAMES.filter((table) => writes.some((write) => write.table === table));
+  const writtenTables = uniq(writes.map((write) => write.table)).sort();
 
   const tableSteps = writtenTables.flatMap((table) => {
     const tableWrites = writes.filter((write) => write.table === table);
     const records = tableWrites.flatMap(({ row, version }) => (row ? buildRowRecord(table, row, version) : []));
     const tableRemovals = removals.filter((removal) => removal.table === table);
-    return [createUpsertStep(table, columns[table].names, records), createDeleteStep(table, tableRemovals)];
+    return [createUpsertStep(table, columns, records), createDeleteStep(table, tableRemovals)];
   });
   const steps = [...tableSteps, createTombstoneStep(removals), createLedgerStep(changeSets), createJobStep(changeSets)];
   return steps.filter((step) => step.records.length > 0);
 }
 
-function buildSql(steps: WriteStep[]): string {
-  const ctes = steps.map(
-    (step, index) => `${step.name} as (${step.buildSql(`$${FIXED_PARAMETER_COUNT + index + 1}`)})`,
-  );
-  // PostgreSQL evaluates a CTE that only selects when the main query reads it.
-  const jobCount = steps.some((step) => step.name === 'add_jobs') ? '(select count(*) from add_jobs)' : '0';
-  // `skip locked` keeps a household that another writer holds from delaying the others.
-  return `
-    with claim as (
+/** Raises the version of each household that is still at its base version, and returns their ids. */
+function createClaimStep(changeSets: ChangeSet[]): { name: string; values: unknown[]; sql: string } {
+  const [changeSet] = changeSets;
+  if (changeSet && changeSets.length === 1) {
+    return {
+      name: 'claim_one',
+      values: [changeSet.householdId, changeSet.baseVersion, getNewVersion(changeSet)],
+      sql: 'update change_logs set version = $3 where household_id = $1 and version = $2 returning household_id',
+    };
+  }
+  return {
+    name: 'claim_many',
+    values: [
+      changeSets.map(({ householdId }) => householdId),
+      changeSets.map(({ baseVersion }) => baseVersion),
+      changeSets.map(getNewVersion),
+    ],
+    // `skip locked` keeps a household that another writer holds from delaying the others.
+    sql: `
       update change_logs set version = ($3::bigint[])[array_position($1::uuid[], household_id)]
       where household_id = any(array(
         select household_id from change_logs
         where household_id = any($1) and version = ($2::bigint[])[array_position($1, household_id)]
         for no key update skip locked
       ))
-      returning household_id
-    ), ${ctes.join(', ')}
-    select household_id, ${jobCount} as job_count from claim`;
+      returning household_id`,
+  };
+}
+
+function buildSql(claimSql: string, steps: WriteStep[]): string {
+  const ctes = steps.map(
+    (step, index) => `${step.name} as (${step.buildSql(`$${FIXED_PARAMETER_COUNT + index + 1}`)})`,
+  );
+  // PostgreSQL evaluates a CTE that only selects when the main query reads it.
+  const jobCount = steps.some((step) => step.name === 'add_jobs') ? ', (select count(*) from add_jobs)' : '';
+  return `with claim as (${claimSql}), ${ctes.join(', ')} select household_id ${jobCount} from claim`;
 }
 
 /**
@@ -169,18 +189,11 @@ export async function writeRowsInBatch(
   const changes = changeSets.filter((changeSet) => getNewVersion(changeSet) > changeSet.baseVersion);
   const unclaimedIds = new Set(changes.map(({ householdId }) => householdId));
   if (changes.length > 0) {
+    const claim = createClaimStep(changes);
     const steps = listSteps(columns, changes);
-    const statement = getStatement(
-      steps.map((step) => step.name),
-      () => buildSql(steps),
-    );
-    const values = [
-      changes.map(({ householdId }) => householdId),
-      changes.map(({ baseVersion }) => baseVersion),
-      changes.map(getNewVersion),
-      ...steps.map((step) => JSON.stringify(step.records)),
-    ];
-    const { rows } = await database.query<{ household_id: string }>({ ...statement, values });
+    const statement = getStatement([claim.name, ...steps.map((step) => step.name)], () => buildSql(claim.sql, steps));
+    const values = [...claim.values, ...steps.map((step) => JSON.stringify(step.records))];
+    const { rows } = await database.query<{ household_id: string }>(statement, values);
     for (const row of rows) unclaimedIds.delete(row.household_id);
   }
   return changeSets.map((changeSet) => (unclaimedIds.has(changeSet.householdId) ? null : getNewVersion(changeSet)));

@@ -12,7 +12,7 @@ const HISTORY_PAGE_SIZE = 100;
 const historyRequestSchema = z.object({ id: idSchema, offset: z.coerce.number().int().min(0).default(0) });
 
 export function createTaskRouter(context: ServerContext): Router {
-  const { pool, tableColumns } = context;
+  const { pool } = context;
   const router = Router();
 
   router.get('/tasks/:id/completions', async (request, response) => {
@@ -21,13 +21,13 @@ export function createTaskRouter(context: ServerContext): Router {
     const task = await pool.query('select from tasks where id = $1 and household_id = $2', [id, householdId]);
     if (task.rowCount === 0) throw new DomainError(404, 'not_found', `tasks has no row with id ${id}`);
 
-    const { rows } = await pool.query<TaskCompletion>(
-      `select ${tableColumns.task_completions.selectList} from task_completions
-       where task_id = $1 order by task_completions.completed_at desc, id offset $2 limit $3`,
+    const { rows } = await pool.query<{ completion: TaskCompletion }>(
+      `select sync_json::json as completion from task_completions
+       where task_id = $1 order by completed_at desc, id offset $2 limit $3`,
       [id, offset, HISTORY_PAGE_SIZE + 1],
     );
     response.json({
-      completions: rows.slice(0, HISTORY_PAGE_SIZE),
+      completions: rows.slice(0, HISTORY_PAGE_SIZE).map((row) => row.completion),
       next_offset: rows.length > HISTORY_PAGE_SIZE ? offset + HISTORY_PAGE_SIZE : null,
     } satisfies TaskHistoryPage);
   });

@@ -46,13 +46,11 @@ function generateBatch(random, store, memberId, otherIds = []) {
 }
 
 /** Every row of the household, including those that `/sync` withholds. */
-async function loadStore({ context: { pool, tableColumns } }, { householdId }) {
+async function loadStore({ context: { pool } }, { householdId }) {
   const store = new MemoryStore();
   for (const table of TABLE_NAMES) {
-    const query = `select ${tableColumns[table].selectList} from ${table} where household_id = $1 order by sync_version`;
-    for (const row of (await pool.query(`select to_json(found) from (${query}) found`, [householdId])).rows) {
-      store.put(table, row.to_json);
-    }
+    const query = `select build_sync_json(${table})::json from ${table} where household_id = $1 order by sync_version`;
+    for (const row of (await pool.query(query, [householdId])).rows) store.put(table, row.build_sync_json);
   }
   return store;
 }

@@ -22,12 +22,12 @@ export type SyncMode = 'full' | 'write';
 async function* iterateSources(context: ServerContext, accountId: string, toggle: 'shared' | 'write_target') {
   let source: CalendarSource | undefined;
   do {
-    const result: { rows: CalendarSource[] } = await context.pool.query(
-      `select ${context.tableColumns.calendar_sources.selectList} from calendar_sources
+    const result: { rows: { source: CalendarSource }[] } = await context.pool.query(
+      `select sync_json::json as source from calendar_sources
        where google_account_id = $1 and ${toggle} and id::text > $2 order by id::text limit 1`,
       [accountId, source?.id ?? ''],
     );
-    [source] = result.rows;
+    source = result.rows[0]?.source;
     if (source) yield source;
   } while (source);
 }

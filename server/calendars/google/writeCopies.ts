@@ -28,16 +28,12 @@ interface WriteState {
 }
 
 /** Returns undefined unless the source is still a write target that Google lets us write to. */
-async function loadWriteState({ pool, tableColumns }: ServerContext, sourceId: string) {
+async function loadWriteState({ pool }: ServerContext, sourceId: string) {
   const { rows } = await pool.query<WriteState>(
     `select users.language,
-       (select to_json(found) from (
-          select ${tableColumns.households.selectList} from households where id = sources.household_id
-        ) found) as household,
-       (select coalesce(json_agg(found), '[]') from (
-          select ${tableColumns.events.selectList} from events
-          where household_id = sources.household_id and source_id is null and deleted_at is null
-        ) found) as events
+       (select sync_json::json from households where id = sources.household_id) as household,
+       (select coalesce(json_agg(sync_json::json), '[]') from events
+        where household_id = sources.household_id and source_id is null and deleted_at is null) as events
      from calendar_sources sources
      join google_accounts on google_accounts.id = sources.google_account_id
      join members on members.id = sources.member_id
