@@ -9,7 +9,10 @@ export function CheckCircle({ isChecked, size = 26 }: { isChecked: boolean; size
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.circle, isChecked && styles.checked, { width: size, height: size }]}>
-      {isChecked && <Icon name="checkmark" size={size - 8} color="onBrand" />}
+      {/* Always mounted, so that a tick needs no layout pass. */}
+      <View style={!isChecked && styles.hidden}>
+        <Icon name="checkmark" size={size - 8} color="onBrand" />
+      </View>
     </View>
   );
 }
@@ -23,6 +26,7 @@ function createStyles(colors: Colors) {
       borderRadius: radii.round,
       borderColor: colors.accent,
     },
+    hidden: { opacity: 0 },
     checked: { borderColor: colors.success, backgroundColor: colors.success },
   });
 }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { startTransition, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHouseholdSession } from '../contexts/HouseholdContext';
@@ -20,11 +20,9 @@ export function useCommit(): Commit {
     async function commit(drafts: OpDraft[], undoMessage?: string): Promise<boolean> {
       try {
         const { undoDrafts } = await session.commit(drafts);
-        if (undoMessage)
-          showToast({
-            message: undoMessage,
-            action: { label: t('common.undo'), onPress: () => void commit(undoDrafts) },
-          });
+        const action = { label: t('common.undo'), onPress: () => void commit(undoDrafts) };
+        // At low priority, so that the change itself is painted first.
+        if (undoMessage) startTransition(() => showToast({ message: undoMessage, action }));
         return true;
       } catch (error) {
         showToast({ message: error instanceof DomainError ? describeError(error) : t('errors.storage_failed') });

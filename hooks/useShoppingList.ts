@@ -5,11 +5,11 @@ import { listAisles } from '../domain/shopping/aisleOrder';
 import { listSuggestions, rankNames } from '../domain/shopping/suggestions';
 import type { ShoppingItem } from '../domain/shopping/types';
 import { isLive } from '../domain/sync/row';
-import { useRow, useRows } from './useRows';
+import { useDeferredRows, useRow } from './useRows';
 
 /** The open and ticked items, in no particular order. */
 export function useShoppingItems(): ShoppingItem[] {
-  const rows = useRows('shopping_items');
+  const rows = useDeferredRows('shopping_items');
   return useMemo(() => rows.filter(isLive), [rows]);
 }
 
@@ -19,8 +19,8 @@ export function useAisles(): string[] {
 }
 
 export function useSuggestions(typedName: string): string[] {
-  const names = useRows('shopping_names');
-  const items = useRows('shopping_items');
+  const names = useDeferredRows('shopping_names');
+  const items = useDeferredRows('shopping_items');
   const rankedNames = useMemo(() => rankNames(names), [names]);
   return useMemo(() => listSuggestions(rankedNames, items, typedName), [rankedNames, items, typedName]);
 }

@@ -56,7 +56,8 @@ export class SyncLoop {
         await retryWithBackoff(() => this.client.flush(signal), signal);
       isFlushing = false;
     };
-    const unsubscribe = pendingCount.subscribe(() => void flushPendingOps());
+    // In a later task, so that an edit is painted before its request is built.
+    const unsubscribe = pendingCount.subscribe(() => setTimeout(() => void flushPendingOps()));
     signal.addEventListener('abort', unsubscribe);
     void flushPendingOps();
   }

@@ -9,7 +9,7 @@ import { layout } from '../../constants/layout';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { useHouseholdSession } from '../../contexts/HouseholdContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useObservable } from '../../hooks/useObservable';
+import { useDeferredObservable, useObservable } from '../../hooks/useObservable';
 import { announceMessage } from '../../lib/device/screenReader';
 
 // An edit that is confirmed sooner than this never flashes the banner.
@@ -21,7 +21,7 @@ export function SyncBanner({ bottomInset }: { bottomInset: number }) {
   const { t } = useTranslation();
   const { client } = useHouseholdSession();
   const connection = useObservable(client.connection);
-  const pendingCount = useObservable(client.replica.pendingCount);
+  const pendingCount = useDeferredObservable(client.replica.pendingCount);
   const hasPendingOps = pendingCount > 0;
   const [isSendingSlow, setIsSendingSlow] = useState(false);
 

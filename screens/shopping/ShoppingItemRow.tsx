@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,9 +22,21 @@ interface ShoppingItemRowProps {
   layoutHold: HoldControls;
 }
 
+const EditButton = memo(function EditButton({ itemId, name }: { itemId: string; name: string }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="create-outline"
+      color="secondaryText"
+      label={t('shopping.editNamed', { name })}
+      onPress={() => navigation.navigate('ItemEditor', { itemId })}
+    />
+  );
+});
+
 export function ShoppingItemRow({ itemId, layoutHold }: ShoppingItemRowProps) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
   const { t } = useTranslation();
   const { setItemDone } = useShoppingActions();
   const item = useRow('shopping_items', itemId);
@@ -41,7 +53,6 @@ export function ShoppingItemRow({ itemId, layoutHold }: ShoppingItemRowProps) {
   const { name, done } = item;
   const quantity = item.quantity && formatQuantity(item.quantity);
   const isStruckOut = done || !isLive(item);
-  const openEditor = () => navigation.navigate('ItemEditor', { itemId });
 
   function startPress() {
     wasDoneAtPressIn.current = done;
@@ -91,12 +102,7 @@ export function ShoppingItemRow({ itemId, layoutHold }: ShoppingItemRowProps) {
           )}
         </View>
       </Touchable>
-      <IconButton
-        icon="create-outline"
-        color="secondaryText"
-        label={t('shopping.editNamed', { name })}
-        onPress={openEditor}
-      />
+      <EditButton itemId={itemId} name={name} />
     </Card>
   );
 }
