@@ -13,10 +13,17 @@ import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '../constants/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
-export function Touchable({ style, role = 'button', onPress, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  style,
+  pressedStyle = styles.pressed,
+  role = 'button',
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
   const navigation = useContext(NavigationContext);
 
   function handlePress(event: GestureResponderEvent) {
@@ -29,7 +36,7 @@ export function Touchable({ style, role = 'button', onPress, ...pressableProps }
       {...pressableProps}
       role={role}
       onPress={handlePress}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
     />
   );
 }

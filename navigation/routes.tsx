@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import CalendarScreen from '../screens/calendar/CalendarScreen';
+import EventChoiceScreen from '../screens/calendar/EventChoiceScreen';
 import EventDetailScreen from '../screens/calendar/EventDetailScreen';
 import EventEditorScreen from '../screens/calendar/EventEditorScreen';
 import FindTimeScreen from '../screens/calendar/FindTimeScreen';
@@ -104,6 +105,7 @@ export const rootStack = createStackNavigator({
         Appearance: AppearanceScreen,
         CalendarOptions: CalendarOptionsScreen,
         CardEditor: CardEditorScreen,
+        EventChoice: EventChoiceScreen,
         EventDetail: EventDetailScreen,
         EventEditor: EventEditorScreen,
         DeleteAccount: DeleteAccountScreen,

@@ -1,5 +1,5 @@
 // Saves every screen of the tours in test/browser/tours to screenshots/, with contact sheets.
-// Usage: npm run screenshots -- [tour ...] [--theme light] [--width 390] [--text-scale 2]
+// Usage: npm run screenshots -- [tour ...] [--theme light] [--width 390] [--text-scale 2] [--locale de-DE]
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -21,12 +21,22 @@ interface Variant {
   colorScheme: 'light' | 'dark';
   width: number;
   textScale: number;
+  locale?: string;
 }
 
 function findDevice(width: number) {
   const device = Object.values(DEVICES).find(({ viewport }) => viewport.width === width);
   if (!device) throw new Error(`--width must be one of ${Object.keys(DEVICES).join(', ')}`);
   return device;
+}
+
+/** Changes the system's language and returns to the app, which then applies it. */
+function setSystemLocale({ page }: Phone, locale: string): Promise<void> {
+  return page.evaluate((value) => {
+    Object.defineProperty(navigator, 'language', { value, configurable: true });
+    Object.defineProperty(navigator, 'languages', { value: [value], configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, locale);
 }
 
 async function saveContactSheets(imagePaths: string[], imageWidth: number, pathPrefix: string): Promise<void> {
@@ -45,9 +55,9 @@ async function captureTour(
   browser: Browser,
   server: TestServer,
   tour: Tour,
-  { colorScheme, width, textScale }: Variant,
+  { colorScheme, width, textScale, locale }: Variant,
 ): Promise<void> {
-  const variantName = `${colorScheme}-${width}${textScale === 1 ? '' : `-text-${textScale}x`}`;
+  const variantName = [colorScheme, width, textScale !== 1 && `text-${textScale}x`, locale].filter(Boolean).join('-');
   const phones: Phone[] = [];
   const imagePaths: string[] = [];
   try {
@@ -64,12 +74,16 @@ async function captureTour(
         phones.push(phone);
         return phone;
       },
-      async capture(phone, name, options) {
+      async capture(phone, name) {
         const imagePath = path.join(OUTPUT_DIRECTORY, variantName, `${tour.name}-${name}.png`);
+        const tourLocale = await phone.page.evaluate(() => navigator.language);
+        if (locale) await setSystemLocale(phone, locale);
         await waitForStableScreen(phone);
         await phone.page.screenshot({ path: imagePath });
         imagePaths.push(imagePath);
-        for (const problem of await listLayoutProblems(phone.page, options)) console.warn(`${imagePath}: ${problem}`);
+        for (const problem of await listLayoutProblems(phone.page)) console.warn(`${imagePath}: ${problem}`);
+        // The tour finds its controls by their names in its own language.
+        if (locale) await setSystemLocale(phone, tourLocale);
       },
     });
   } finally {
@@ -85,6 +99,7 @@ async function main(): Promise<void> {
       theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
       width: { type: 'string', multiple: true, default: Object.keys(DEVICES) },
       'text-scale': { type: 'string', default: '1' },
+      locale: { type: 'string' },
     },
   });
   const tours = listTours().filter((tour) => tourNames.length === 0 || tourNames.includes(tour.name));
@@ -95,6 +110,7 @@ async function main(): Promise<void> {
       colorScheme: theme === 'dark' ? 'dark' : 'light',
       width: Number(width),
       textScale,
+      locale: values.locale,
     })),
   );
 

@@ -6,7 +6,7 @@ import { buildUpdate } from '../../test/support/ops';
 import { TIME_ZONE } from '../../test/support/time';
 import { listDisplayEntries, listUpcomingEntries } from './displayEntries';
 import { listDates } from './localDates';
-import { getBlockFrame, placeBars, placeBlocks } from './timelineLayout';
+import { getBlockFrame, placeBars, placeBlocks, placeTargets } from './timelineLayout';
 
 const MARCH = { firstDate: '2027-03-01', lastDate: '2027-03-31' };
 
@@ -78,6 +78,42 @@ test.each([
     '2027-03-02',
   );
   expect(blocks.map((block) => getBlockFrame(block, blocks, true).width)).toEqual(expected);
+});
+
+test.each([
+  ['a short block gets a taller target', [['09:00', '09:30']], 0.9, ['540-600 x1']],
+  ['a short block before midnight gets a target that starts earlier', [['23:30', '23:45']], 0.9, ['1380-1440 x1']],
+  [
+    'consecutive short blocks share a target',
+    [
+      ['09:00', '09:30'],
+      ['09:30', '10:00'],
+    ],
+    0.9,
+    ['540-600 x2'],
+  ],
+  [
+    'narrow blocks share a target',
+    [
+      ['09:00', '11:00'],
+      ['09:00', '10:00'],
+    ],
+    0.9,
+    ['540-660 x2'],
+  ],
+  [
+    'wide blocks keep their own targets',
+    [
+      ['09:00', '11:00'],
+      ['09:00', '10:00'],
+    ],
+    0.5,
+    ['540-660 x1', '540-600 x1'],
+  ],
+])('%s', (_name, hours, minWidth, expected) => {
+  const entries = listMarchEntries(...hours.map(([start, end]) => buildTimes(`03-02 ${start}`, end)));
+  const targets = placeTargets(placeBlocks(entries, '2027-03-02'), true, { minutes: 60, width: minWidth });
+  expect(targets.map((target) => `${target.start}-${target.end} x${target.entries.length}`)).toEqual(expected);
 });
 
 test('an overnight block is cut at midnight and follows the clock change', () => {

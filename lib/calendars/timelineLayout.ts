@@ -75,6 +75,51 @@ export function getBlockFrame(block: PlacedEntry, blocks: PlacedEntry[], isNarro
   return { left, width: 1 - left, textEnd: Math.min(end, ...coveringStarts) };
 }
 
+/** The area of one control, in minutes and in fractions of the column's width. */
+export interface TargetArea {
+  entries: DisplayEntry[];
+  start: number;
+  end: number;
+  left: number;
+  width: number;
+}
+
+/** Splits `blocks`, which are in order of start, into groups that last at least `minMinutes` and do not overlap. */
+function groupAdjacentBlocks(blocks: PlacedEntry[], minMinutes: number) {
+  const groups: { start: number; end: number; blocks: PlacedEntry[] }[] = [];
+  for (const block of blocks) {
+    const start = Math.min(block.start, minutesInDay - minMinutes);
+    const group = groups.at(-1);
+    if (group && group.end > start) {
+      group.end = Math.max(group.end, block.end);
+      group.blocks.push(block);
+    } else {
+      groups.push({ start, end: Math.max(block.end, start + minMinutes), blocks: [block] });
+    }
+  }
+  return groups;
+}
+
+/** A target for each block. Where one would be under `minSize`, it shares a full-width target with its neighbors. */
+export function placeTargets(
+  blocks: PlacedEntry[],
+  isNarrow: boolean,
+  minSize: { minutes: number; width: number },
+): TargetArea[] {
+  return groupAdjacentBlocks(blocks, minSize.minutes).flatMap((group): TargetArea[] => {
+    const areas = group.blocks.map((block) => ({
+      entries: [block.entry],
+      ...block,
+      ...getBlockFrame(block, blocks, isNarrow),
+    }));
+    const areAllLarge = areas.every(
+      (area) => area.width >= minSize.width && area.textEnd - area.start >= minSize.minutes,
+    );
+    const entries = group.blocks.map((block) => block.entry);
+    return areAllLarge ? areas : [{ entries, start: group.start, end: group.end, left: 0, width: 1 }];
+  });
+}
+
 export function placeBars(entries: DisplayEntry[], dates: string[]): PlacedEntry[] {
   const extents = entries.filter(isBar).map((entry) => ({
     entry,

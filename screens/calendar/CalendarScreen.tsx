@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MaxFontScaleContext } from '../../components/AppText';
@@ -32,8 +33,10 @@ import { MonthView } from './MonthView';
 import { PeopleFilter } from './PeopleFilter';
 import { PeriodBar } from './PeriodBar';
 import { SourcesButton } from './SourcesButton';
-import { TimelineView } from './TimelineView';
+import { TimelineView, useColumnWidth } from './TimelineView';
 import { useIsShortWindow } from './useIsShortWindow';
+import { MAX_GRID_FONT_SCALE } from './viewProps';
+import { WeekList } from './WeekList';
 
 const SWIPE_DISTANCE = 30;
 
@@ -44,6 +47,9 @@ export default function CalendarScreen() {
   const rows = useCalendarRows();
   const now = useNow();
   const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
+  const hasRoomForWeekColumns =
+    useColumnWidth(daysInWeek) >= MIN_TOUCH_SIZE * Math.max(1, fontScale / MAX_GRID_FONT_SCALE);
   const [view, setView] = useState<CalendarView>('month');
   // Null follows today, so that an app left open overnight does not show yesterday.
   const [pickedDate, setPickedDate] = useState<string | null>(null);
@@ -82,6 +88,12 @@ export default function CalendarScreen() {
       if (isComplete) selectDate(addPeriods(selectedDate, view, -Math.sign(translationX)));
     });
 
+  function renderView() {
+    if (view === 'month') return <MonthView {...viewProps} />;
+    if (view === 'week' && !hasRoomForWeekColumns) return <WeekList key={firstDate} startDate={today} {...viewProps} />;
+    return <TimelineView key={view} view={view} {...viewProps} />;
+  }
+
   return (
     <Screen emoji="📅" title={t('calendar.title')} action={canEdit && <SourcesButton now={now} />}>
       <Toolbar>
@@ -116,7 +128,7 @@ export default function CalendarScreen() {
       <PeriodBar view={view} date={selectedDate} today={today} onChange={selectDate} />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={layout.fill}>
-          {view === 'month' ? <MonthView {...viewProps} /> : <TimelineView key={view} view={view} {...viewProps} />}
+          {renderView()}
         </View>
       </GestureDetector>
     </Screen>

@@ -2,26 +2,49 @@ import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type Animated } from 'react-native';
 
-import { radii, type Colors } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, radii, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { getLocalDate } from '../../lib/calendars/localDates';
-import { getBlockFrame, getMinuteOfDay, placeBlocks } from '../../lib/calendars/timelineLayout';
+import {
+  getBlockFrame,
+  getMinuteOfDay,
+  placeBlocks,
+  placeTargets,
+  type TargetArea,
+} from '../../lib/calendars/timelineLayout';
 import { formatTime } from '../../lib/format/dates';
 import { EventBlock } from './EventBlock';
+import { EventTarget } from './EventTarget';
+import type { Frame } from './frame';
 import type { CalendarViewProps } from './viewProps';
 
 interface DayColumnProps extends Pick<CalendarViewProps, 'entries' | 'now' | 'onCreate'> {
   date: string;
+  columnWidth: number;
   hourHeight: number;
   isCompact: boolean;
   scrollOffset: Animated.Value;
 }
 
-export function DayColumn({ date, entries, now, onCreate, hourHeight, isCompact, scrollOffset }: DayColumnProps) {
+export function DayColumn({
+  date,
+  entries,
+  now,
+  onCreate,
+  columnWidth,
+  hourHeight,
+  isCompact,
+  scrollOffset,
+}: DayColumnProps) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const minuteHeight = hourHeight / minutesInHour;
   const blocks = placeBlocks(entries, date);
+  const minTargetSize = { minutes: (MIN_TOUCH_SIZE / hourHeight) * minutesInHour, width: MIN_TOUCH_SIZE / columnWidth };
+
+  function getFrame({ start, end, left, width }: Omit<TargetArea, 'entries'>): Frame {
+    return { top: start * minuteHeight, height: (end - start) * minuteHeight, left, width };
+  }
 
   return (
     <View style={styles.column}>
@@ -40,14 +63,16 @@ export function DayColumn({ date, entries, now, onCreate, hourHeight, isCompact,
           <EventBlock
             key={block.entry.key}
             entry={block.entry}
-            now={now}
-            frame={{ top: block.start * minuteHeight, height: (block.end - block.start) * minuteHeight, left, width }}
+            frame={getFrame({ ...block, left, width })}
             textHeight={(textEnd - block.start) * minuteHeight}
             captionDate={isCompact ? undefined : date}
             scrollOffset={scrollOffset}
           />
         );
       })}
+      {placeTargets(blocks, isCompact, minTargetSize).map((target) => (
+        <EventTarget key={target.entries[0]?.key} entries={target.entries} now={now} frame={getFrame(target)} />
+      ))}
       {date === getLocalDate(now) && (
         <View
           role="img"

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { Animated, StyleSheet, type ViewStyle } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
 import { radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import type { DisplayEntry } from '../../lib/calendars/displayEntries';
-import { describeEntry, formatEntryCaption, formatEntryTitle } from '../../lib/calendars/formatEvents';
+import { formatEntryCaption, formatEntryTitle } from '../../lib/calendars/formatEvents';
+import { getFrameStyle, type Frame } from './frame';
 import { useEventColors } from './useEventColors';
 import { MAX_GRID_FONT_SCALE, useGridFontScale } from './viewProps';
 
@@ -16,9 +15,7 @@ const PINNED_TEXT_HEIGHT = 44;
 
 interface EventBlockProps {
   entry: DisplayEntry;
-  now: string;
-  /** `left` and `width` are fractions of the parent's width. */
-  frame: { top: number; height: number; left: number; width: number };
+  frame: Frame;
   /** Adds a line with the event's times on this date. Without it the block is compact, for narrow columns. */
   captionDate?: string;
   /** The height that other blocks leave uncovered. */
@@ -27,21 +24,12 @@ interface EventBlockProps {
   scrollOffset?: Animated.Value;
 }
 
-/** An event on the timeline, or in the all-day row above it. */
-export function EventBlock({
-  entry,
-  now,
-  frame,
-  captionDate,
-  textHeight = frame.height,
-  scrollOffset,
-}: EventBlockProps) {
-  const navigation = useNavigation();
+/** The drawing of an event on the timeline, or in the all-day row. An EventTarget is its control. */
+export function EventBlock({ entry, frame, captionDate, textHeight = frame.height, scrollOffset }: EventBlockProps) {
   const styles = useStyles(createStyles);
   const { solid, fill } = useEventColors(entry.color);
   const fontScale = useGridFontScale();
   const caption = captionDate && formatEntryCaption(entry, captionDate);
-  const position: ViewStyle = { ...frame, left: `${frame.left * 100}%`, width: `${frame.width * 100}%` };
   const titleLineCount = caption
     ? (textHeight - spacing.sm) / (LINE_HEIGHT * fontScale) - 1
     : (textHeight - spacing.xs) / (COMPACT_LINE_HEIGHT * fontScale);
@@ -52,10 +40,14 @@ export function EventBlock({
   });
 
   return (
-    <Touchable
-      aria-label={describeEntry(entry, now)}
-      onPress={() => navigation.navigate('EventDetail', { entryKey: entry.key })}
-      style={[styles.block, caption ? styles.roomy : null, position, { backgroundColor: fill, borderLeftColor: solid }]}
+    <View
+      aria-hidden
+      style={[
+        styles.block,
+        caption ? styles.roomy : null,
+        getFrameStyle(frame),
+        { backgroundColor: fill, borderLeftColor: solid },
+      ]}
     >
       <Animated.View style={translateY && { transform: [{ translateY }] }}>
         <AppText
@@ -73,17 +65,14 @@ export function EventBlock({
           </AppText>
         ) : null}
       </Animated.View>
-    </Touchable>
+    </View>
   );
 }
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     block: {
-      position: 'absolute',
-      minWidth: 0,
-      minHeight: 0,
-      justifyContent: 'flex-start',
+      pointerEvents: 'none',
       overflow: 'hidden',
       paddingLeft: 2,
       paddingTop: 2,

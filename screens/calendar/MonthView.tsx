@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { layout } from '../../constants/layout';
 import { spacing, type Colors } from '../../constants/theme';
@@ -12,6 +11,7 @@ import { formatDate } from '../../lib/calendars/formatEvents';
 import { includesDate } from '../../lib/calendars/localDates';
 import { ConnectPrompt } from './ConnectPrompt';
 import { DateGrid } from './DateGrid';
+import { EmptyDayRow } from './EmptyDayRow';
 import { EventRow } from './EventRow';
 import type { CalendarViewProps } from './viewProps';
 
@@ -44,12 +44,7 @@ export function MonthView({ onCreate, ...gridProps }: CalendarViewProps) {
       }
       ListEmptyComponent={
         <Card isFlush style={styles.card}>
-          <ListRow
-            emoji="🌤️"
-            title={t('calendar.emptyDay.title')}
-            subtitle={onCreate && t('calendar.emptyDay.action')}
-            onPress={onCreate && (() => onCreate(selectedDate))}
-          />
+          <EmptyDayRow date={selectedDate} onCreate={onCreate} />
         </Card>
       }
       ListFooterComponent={onCreate && <ConnectPrompt style={styles.card} />}

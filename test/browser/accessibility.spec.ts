@@ -19,9 +19,9 @@ async function listAxeViolations(page) {
   );
 }
 
-async function auditScreen(phone, name, options) {
+async function auditScreen(phone, name) {
   await waitForStableScreen(phone);
-  expect.soft(await listLayoutProblems(phone.page, options), name).toEqual([]);
+  expect.soft(await listLayoutProblems(phone.page), name).toEqual([]);
   expect.soft(await listAxeViolations(phone.page), name).toEqual([]);
 }
 

@@ -73,6 +73,25 @@ test('one occurrence of a series is renamed alone, and Undo reverts it', async (
   await expect(getEvents(phone, 'Swim lesson')).toHaveCount(6);
 });
 
+test('one of two simultaneous events in the week opens through a list', async ({ family, openPhone }) => {
+  await family.owner.applyOps([buildEventToday(), buildEventToday({ title: 'Dentist' })]);
+  const phone = await openCalendar(openPhone, family.owner);
+  await phone.openTab('Week');
+  await phone.getButton(/Dentist/).click();
+  await phone.page.getByRole('dialog', { name: 'Choose an event' }).getByText('Dentist').click();
+
+  await expect(phone.getButton('Edit')).toBeVisible();
+});
+
+test('a narrow phone lists the week, starting at today', async ({ family, openPhone }) => {
+  await family.owner.applyOps([buildEventToday()]);
+  const phone = await openCalendar(openPhone, family.owner, { viewport: { width: 320, height: 568 } });
+  await phone.openTab('Week');
+
+  await expect(phone.getText('Nothing planned')).toHaveCount(6);
+  await expect(getEvents(phone, 'Swim lesson')).toBeInViewport({ ratio: 1 });
+});
+
 test('deleting this and later events ends a series', async ({ family, openPhone }) => {
   await family.owner.applyOps([buildEventToday({ recurrence_rule: 'FREQ=WEEKLY' })]);
   const phone = await openCalendar(openPhone, family.owner);

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
-import type { CaptureOptions } from './tour';
 
 const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
 const CONTROL_SELECTOR = ['button, input, select, textarea', ...CONTROL_ROLES.map((role) => `[role="${role}"]`)].join();
@@ -37,11 +36,11 @@ function measureContent(page: Page) {
 }
 
 /** Describes each control that is under 44 by 44 points, and all content that crosses a side of the screen. */
-export async function listLayoutProblems(page: Page, { compactControls }: CaptureOptions = {}): Promise<string[]> {
+export async function listLayoutProblems(page: Page): Promise<string[]> {
   const boxes = await measureContent(page);
   const screenWidth = page.viewportSize()?.width ?? 0;
   const smallControls = boxes
-    .filter(({ isControl, name }) => isControl && !compactControls?.test(name))
+    .filter(({ isControl }) => isControl)
     .filter(({ width, height }) => Math.min(width, height) < MIN_TOUCH_SIZE - ROUNDING_TOLERANCE);
   const wideContent = boxes
     .filter(({ scrollsSideways }) => !scrollsSideways)

@@ -7,19 +7,11 @@ import { seedDemoContent } from '../../../dev/demo/seed';
 import type { TestServer } from '../../support/testServer';
 import type { Phone, PhoneOptions } from './phone';
 
-export interface CaptureOptions {
-  /** Names of controls that may be under 44 points, because another view offers the same ones at full size. */
-  compactControls?: RegExp;
-}
-
-/** Seven columns leave a day or an event under 44 points. Day and Month have each at full size. */
-export const WEEK_VIEW_OPTIONS: CaptureOptions = { compactControls: /, \d+ \p{L}+$|, .+, /u };
-
 export interface TourContext {
   server: TestServer;
   openPhone(options?: PhoneOptions): Promise<Phone>;
   /** Marks a screen or sheet: the screenshot command saves it, and the accessibility test audits it. */
-  capture(phone: Phone, name: string, options?: CaptureOptions): Promise<void>;
+  capture(phone: Phone, name: string): Promise<void>;
 }
 
 /** A walk through every screen, sheet and state of one area. Each file in `tours/` exports one. */

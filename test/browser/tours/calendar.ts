@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit';
+
 import { seedDemoSchoolFeed } from '../../../dev/demo/calendars';
 import { getDemoTime } from '../../../dev/demo/family';
 import { buildInsert } from '../../support/ops';
 import { getEvents } from '../support/calendarFlows';
-import { createDemoFamily, WEEK_VIEW_OPTIONS, type TourContext } from '../support/tour';
+import { createDemoFamily, type TourContext } from '../support/tour';
 
 export async function runTour({ server, openPhone, capture }: TourContext) {
   const family = await createDemoFamily(server);
@@ -21,7 +23,7 @@ export async function runTour({ server, openPhone, capture }: TourContext) {
   await phone.openTab('Calendar');
   await capture(phone, 'month');
   await phone.openTab('Week');
-  await capture(phone, 'week', WEEK_VIEW_OPTIONS);
+  await capture(phone, 'week');
   await phone.openTab('Day');
   await capture(phone, 'day');
   await phone.page.getByRole('checkbox', { name: 'Show events for Cleo' }).click();
@@ -39,7 +41,14 @@ export async function runTour({ server, openPhone, capture }: TourContext) {
   await phone.getButton('Find a time').click();
   await capture(phone, 'find-time');
 
-  const emptyPhone = await openPhone({ user: (await server.createFamily()).owner });
+  const { owner: newOwner } = await server.createFamily();
+  const emptyPhone = await openPhone({ user: newOwner });
   await emptyPhone.openTab('Calendar');
   await capture(emptyPhone, 'empty');
+
+  const times = { start_at: getDemoTime(family, 0, 16), end_at: getDemoTime(family, 0, 17) };
+  await newOwner.applyOps(range(18).map((index) => buildInsert('events', { title: `Heat ${index + 1}`, ...times })));
+  await emptyPhone.openTab('Day');
+  await emptyPhone.getButton(/^Heat .*; Heat /).click();
+  await capture(emptyPhone, 'event-choice');
 }

@@ -1,6 +1,6 @@
 import { pickLanguage } from '../../../domain/languages';
 import { getTranslator } from '../../../server/i18n';
-import { createDemoFamily, WEEK_VIEW_OPTIONS, type TourContext } from '../support/tour';
+import { createDemoFamily, type TourContext } from '../support/tour';
 
 /** The most crowded screens, in the two languages whose words are longer than English ones. */
 export async function runTour({ server, openPhone, capture }: TourContext) {
@@ -20,7 +20,7 @@ export async function runTour({ server, openPhone, capture }: TourContext) {
     await phone.getButton(t('common.close')).click();
     await phone.openTab(t('calendar.title'));
     await phone.openTab(t('calendar.views.week'));
-    await capture(phone, `${language}-week`, WEEK_VIEW_OPTIONS);
+    await capture(phone, `${language}-week`);
     await phone.openTab(t('shopping.title'));
     await capture(phone, `${language}-shopping`);
     await phone.openTab(t('more.title'));
