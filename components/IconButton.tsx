@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { DISABLED_OPACITY, radii, type ColorName, type Colors } from '../constants/theme';
+import { DISABLED_OPACITY, radii, spacing, type ColorName, type Colors } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -13,6 +13,8 @@ interface IconButtonProps {
   color?: ColorName;
   /** A violet disc, for a screen's main action. */
   isFilled?: boolean;
+  /** Draws the disc smaller than its target, to fit the title band. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   badgeCount?: number;
 }
@@ -23,6 +25,7 @@ export function IconButton({
   onPress,
   color = 'accent',
   isFilled,
+  isCompact,
   isDisabled,
   badgeCount = 0,
 }: IconButtonProps) {
@@ -32,9 +35,10 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isFilled && styles.filled, isDisabled && styles.disabled]}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
-      <Icon name={icon} size={isFilled ? 26 : 22} color={isFilled ? 'onBrand' : color} />
+      {isFilled && <View style={[styles.disc, { inset: isCompact ? spacing.xs : 0 }]} />}
+      <Icon name={icon} size={isFilled && !isCompact ? 26 : 22} color={isFilled ? 'onBrand' : color} />
       <CountBadge count={badgeCount} />
     </Touchable>
   );
@@ -43,7 +47,7 @@ export function IconButton({
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     button: { alignItems: 'center', borderRadius: radii.round },
-    filled: { backgroundColor: colors.brand },
+    disc: { position: 'absolute', borderRadius: radii.round, backgroundColor: colors.brand },
     disabled: { opacity: DISABLED_OPACITY },
   });
 }

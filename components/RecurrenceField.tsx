@@ -52,6 +52,7 @@ export function RecurrenceField({ value, onChange }: RecurrenceFieldProps) {
       {rule?.frequency === 'WEEKLY' && (
         <MultiChoiceField
           label={t('common.repeat.weekdays')}
+          hint={rule.weekdays.length === 0 ? t('common.repeat.weekdaysHint') : undefined}
           choices={listLocalWeekdays().map((weekday) => ({
             value: weekday,
             label: formatWeekday(weekday),

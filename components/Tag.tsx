@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 export const TONES = {
   neutral: { fill: 'mutedFill', text: 'secondaryText' },
   accent: { fill: 'accentFill', text: 'accent' },
-  success: { fill: 'successFill', text: 'successText' },
+  success: { fill: 'successTagFill', text: 'successText' },
   warning: { fill: 'warningFill', text: 'warningText' },
   danger: { fill: 'dangerFill', text: 'dangerText' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;

@@ -47,7 +47,7 @@ export default function CardDetailScreen({ route }: StaticScreenProps<{ cardId: 
                 aria-level={2}
                 variant="pageTitle"
                 align="center"
-                numberOfLines={2}
+                numberOfLines={3}
                 maxFontSizeMultiplier={1.4}
                 style={{ color: pickTextColor(card.color) }}
               >

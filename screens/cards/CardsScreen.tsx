@@ -57,7 +57,7 @@ export default function CardsScreen() {
     <Screen
       emoji="💳"
       title={t('cards.title')}
-      action={canAdd && <IconButton isFilled icon="add" label={t('cards.new')} onPress={openNewCard} />}
+      action={canAdd && <IconButton isFilled isCompact icon="add" label={t('cards.new')} onPress={openNewCard} />}
     >
       {(cards.length >= MIN_CARD_COUNT_FOR_SEARCH || query !== '') && (
         <Toolbar>

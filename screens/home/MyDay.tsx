@@ -16,7 +16,7 @@ import { buildDateSections } from '../tasks/taskSections';
 
 const MAX_SHOWN_TASK_COUNT = 3;
 
-/** The signed-in member's overdue tasks, and those due today. */
+/** The signed-in member's tasks that are overdue, due today or without a date. */
 export function MyDay() {
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function MyDay() {
         tasks.filter((task) => task.assignee_id === memberId),
         now,
         t,
-        ['overdue', 'today'],
+        ['overdue', 'today', 'undated'],
       ),
     [tasks, memberId, now, t],
   );

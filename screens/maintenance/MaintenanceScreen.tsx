@@ -48,7 +48,7 @@ export default function MaintenanceScreen() {
     <Screen
       emoji="🔧"
       title={t('maintenance.title')}
-      action={canAdd && <IconButton isFilled icon="add" label={t('maintenance.new')} onPress={openNewJob} />}
+      action={canAdd && <IconButton isFilled isCompact icon="add" label={t('maintenance.new')} onPress={openNewJob} />}
     >
       <FlashList
         data={jobs}

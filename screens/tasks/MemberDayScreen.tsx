@@ -70,7 +70,9 @@ export default function MemberDayScreen({ route }: StaticScreenProps<{ memberId:
       emoji="☀️"
       title={t('tasks.day.title', { name: member.display_name })}
       action={
-        canAdd && <IconButton isFilled icon="add" label={t('tasks.editor.newTitle')} onPress={addAction.onPress} />
+        canAdd && (
+          <IconButton isFilled isCompact icon="add" label={t('tasks.editor.newTitle')} onPress={addAction.onPress} />
+        )
       }
     >
       <FlashList
