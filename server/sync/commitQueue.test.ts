@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, onTestFinished } from 'vitest';
+import { isEqual } from 'es-toolkit';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import { completeOp } from '../../dev/server/apiUser';
 import { buildCompletion, buildDelete, buildInsert, buildTask, buildUpdate } from '../../test/support/ops';
@@ -16,13 +17,26 @@ const test = serverTest.extend({
   submitOp: async ({ server }, provide) => {
     const queue = new CommitQueue(server.context);
     await provide(async ({ householdId, token }, op) => {
-      const results = await queue.submit(householdId, { tokenHash: hashToken(token), entries: [completeOp(op)] });
+      const [, results] = await Promise.all([
+        // The first household in an idle queue shares nothing, so an empty submission takes that position.
+        queue.submit(randomUUID(), { tokenHash: '', entries: [] }),
+        queue.submit(householdId, { tokenHash: hashToken(token), entries: [completeOp(op)] }),
+      ]);
       return results?.[0].status;
     });
   },
 });
 
 const buildMilk = () => buildInsert('shopping_items', { name: 'Milk', quantity: '2' });
+
+test("two households' ops share one read and one write", async ({ server, owners, submitOp }) => {
+  const query = vi.spyOn(server.context.pool, 'query');
+  onTestFinished(() => query.mockRestore());
+  await Promise.all(owners.map((owner) => submitOp(owner, buildMilk())));
+  const householdIds = owners.map(({ householdId }) => householdId);
+
+  expect(query.mock.calls.filter(([, values]) => isEqual(values?.[0], householdIds))).toHaveLength(2);
+});
 
 test("an add merges only with its own household's item", async ({ owners, submitOp }) => {
   await Promise.all(owners.map((owner) => submitOp(owner, buildMilk())));
@@ -84,6 +98,43 @@ test('a locked household waits alone, and its op is then applied once', async ({
 
   expect(await lockedCommit).toBe(200);
   expect((await locked.pull()).rows.shopping_items).toMatchObject([{ quantity: '2' }]);
+});
+
+test("a locked household does not delay another's repeated op", async ({
+  server,
+  owners: [locked, free],
+  submitOp,
+}) => {
+  const op = completeOp(buildMilk());
+  await submitOp(free, op);
+  let lockedCommit;
+  const status = await runInTransaction(server.context.pool, async (database) => {
+    await lockHousehold(database, locked.householdId);
+    lockedCommit = submitOp(locked, buildMilk());
+    return submitOp(free, op);
+  });
+  await lockedCommit;
+
+  expect(status).toBe(200);
+});
+
+test('an op that waits while its household is deleted leaves no ledger entry', async ({
+  server,
+  family: { owner },
+  submitOp,
+}) => {
+  const { pool } = server.context;
+  const listWaiters = () =>
+    pool.query("select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'");
+  let commit;
+  await runInTransaction(pool, async (database) => {
+    await database.query('delete from households where id = $1', [owner.householdId]);
+    commit = submitOp(owner, buildDelete('tasks', randomUUID()));
+    await expect.poll(listWaiters).toMatchObject({ rowCount: 1 });
+  });
+  await commit;
+
+  expect((await pool.query('select from op_ledger where household_id = $1', [owner.householdId])).rowCount).toBe(0);
 });
 
 test("a row that PostgreSQL rejects fails only its own household's op", async ({

@@ -139,10 +139,13 @@ function listSteps(columns: TableColumns, changeSets: ChangeSet[]): WriteStep[] 
   return steps.filter((step) => step.records.length > 0);
 }
 
-/** Raises the version of each household that is still at its base version, and returns their ids. */
-function createClaimStep(changeSets: ChangeSet[]): { name: string; values: unknown[]; sql: string } {
+/**
+ * Raises the version of each household that is still at its base version, and returns their ids.
+ * `isShared` says that several households wait for the statement, even if only one has a change.
+ */
+function createClaimStep(changeSets: ChangeSet[], isShared: boolean): { name: string; values: unknown[]; sql: string } {
   const [changeSet] = changeSets;
-  if (changeSet && changeSets.length === 1) {
+  if (changeSet && !isShared) {
     return {
       name: 'claim_one',
       values: [changeSet.householdId, changeSet.baseVersion, getNewVersion(changeSet)],
@@ -189,7 +192,7 @@ export async function writeRowsInBatch(
   const changes = changeSets.filter((changeSet) => getNewVersion(changeSet) > changeSet.baseVersion);
   const unclaimedIds = new Set(changes.map(({ householdId }) => householdId));
   if (changes.length > 0) {
-    const claim = createClaimStep(changes);
+    const claim = createClaimStep(changes, changeSets.length > 1);
     const steps = listSteps(columns, changes);
     const statement = getStatement([claim.name, ...steps.map((step) => step.name)], () => buildSql(claim.sql, steps));
     const values = [...claim.values, ...steps.map((step) => JSON.stringify(step.records))];

@@ -63,6 +63,14 @@ test('after an older dump is restored, a phone reloads and its unsent edit arriv
   expect(listTitles(await owner.readRows())).toEqual(expectedTitles);
 });
 
+test("a restored database still rebuilds a row's JSON after an UPDATE", async ({ server, family: { owner } }) => {
+  const restoreDatabase = await backUpDatabase(server);
+  await restoreDatabase();
+  await server.context.pool.query("update households set name = 'Oak House' where id = $1", [owner.householdId]);
+
+  expect((await owner.pull()).rows.households).toMatchObject([{ name: 'Oak House' }]);
+});
+
 test('mark-restore revokes pending invites and turns calendar sharing off', async ({ server }) => {
   const { owner } = await createPopulatedFamily(server);
   await runAdmin(server, 'mark-restore');
