@@ -6,6 +6,7 @@ import { parseCronItems, run, type Runner, type TaskList, type WorkerEvents } fr
 
 import type { ServerArea, ServerContext } from '../context';
 import { createPool } from '../database/pool';
+import { startAbandonedJobSweep } from './abandonedJobs';
 import { createWorkerLogger } from './workerLogger';
 
 const JOB_CONCURRENCY = 3;
@@ -36,9 +37,10 @@ export async function startJobWorker(context: ServerContext, areas: ServerArea[]
   const events: WorkerEvents = new EventEmitter();
   let workerPoolId: string | undefined;
   events.on('pool:create', ({ workerPool }) => (workerPoolId = workerPool.id));
+  const stopSweep = startAbandonedJobSweep(pool, events, logger);
 
   async function startRunner(): Promise<Runner> {
-    // Jobs that the previous runner left locked would otherwise wait four hours.
+    // The sweep would miss the previous runner's jobs while a pooled connection still has its name.
     if (workerPoolId) await pool.query('select graphile_worker.force_unlock_workers($1)', [[workerPoolId]]);
     return run({
       pgPool: pool,
@@ -69,6 +71,7 @@ export async function startJobWorker(context: ServerContext, areas: ServerArea[]
   const supervision = superviseRunner(await startRunner(), controller.signal);
   return {
     async stop() {
+      stopSweep();
       controller.abort();
       await supervision;
       await pool.end();

@@ -51,6 +51,26 @@ test('a job that an outage interrupted runs again as soon as the database is bac
   await expect.poll(() => runJob.mock.calls).toHaveLength(2);
 });
 
+test("a sweep unlocks a killed server's job and leaves a running server's locked", async ({ server }) => {
+  await server.restart();
+  const { pool } = server.context;
+  const listRunners = () =>
+    pool.query("select application_name from pg_stat_activity where datname = $1 and application_name ~ '^pool-'", [
+      server.database.name,
+    ]);
+  await expect.poll(listRunners).toMatchObject({ rowCount: 1 });
+  const runnerId = (await listRunners()).rows[0].application_name;
+  await pool.query("select graphile_worker.add_job('locked_job', job_key := id) from unnest($1::text[]) id", [
+    [runnerId, 'pool-killed'],
+  ]);
+  await pool.query(
+    "update graphile_worker._private_jobs set locked_by = key, locked_at = now() - interval '1 hour' where key ~ '^pool-'",
+  );
+  const listLocks = () => pool.query('select locked_by from graphile_worker.jobs where locked_by = key');
+
+  await expect.poll(listLocks, { timeout: 30_000 }).toMatchObject({ rows: [{ locked_by: runnerId }] });
+});
+
 test('a release refuses a database that a newer release has migrated', async ({ server }) => {
   const { pool, logger } = server.context;
   await pool.query("insert into schema_migrations (name, run_on) values ('9999_future', now())");
