@@ -3,6 +3,7 @@ import { expect, vi } from 'vitest';
 import { buildCompletion, buildDelete, buildSnooze, buildTask, buildUpdate } from '../../test/support/ops';
 import { test } from '../../test/support/serverFixture';
 import { getTimeFromNow } from '../../test/support/time';
+import { runFallbackJob } from './runFallbackJob';
 
 const DUE_AT = '2099-01-05T23:00:00.000Z';
 const JOBS_OF_TASK = "graphile_worker.jobs where key like '%' || $1 || '%'";
@@ -31,6 +32,18 @@ async function runJobs({ context: { pool } }, task) {
 
 function listReminders(server, user) {
   return server.mailbox.listMessages(user.email).filter(({ subject }) => subject.startsWith('Reminder'));
+}
+
+function switchToPhone({ context: { pool } }, user, phone) {
+  return pool.query('update users set email = null, phone = $1 where email = $2', [phone, user.email]);
+}
+
+function runBeforeNextMail({ context: { mailer } }, action) {
+  const send = vi.spyOn(mailer, 'send').mockImplementation(async (message) => {
+    send.mockRestore();
+    await action();
+    await mailer.send(message);
+  });
 }
 
 test.concurrent('mails the assignee alone, with the due time at home', async ({ server, family: { owner, adult } }) => {
@@ -145,9 +158,51 @@ test('sends on the retry after the mail server fails', async ({ server, family: 
   expect(listReminders(server, adult)).toHaveLength(1);
 });
 
+test('a second job waits for a send in progress', async ({ server, family: { owner, adult } }) => {
+  const { pool } = server.context;
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult, { remind_offset_min: 0 });
+  const payload = { household_id: adult.householdId, task_id: task.id, remind_at: DUE_AT };
+  let secondJob;
+  runBeforeNextMail(server, async () => {
+    secondJob = runFallbackJob(server.context, payload);
+    const query = "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'";
+    await vi.waitUntil(async () => (await pool.query(query)).rowCount > 0, { timeout: 10_000 });
+  });
+  await runFallbackJob(server.context, payload);
+  await secondJob;
+
+  expect(listReminders(server, adult)).toHaveLength(1);
+});
+
+test('a task can be edited while its reminder is being sent', async ({ server, family: { owner, adult } }) => {
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult);
+  runBeforeNextMail(server, () => owner.applyOps([buildUpdate('tasks', task.id, { title: 'Edited' })]));
+  await runJobs(server, task);
+
+  expect((await owner.readRows()).get('tasks', task.id).title).toBe('Edited');
+});
+
+test('a failed SMS does not count against the daily limit', async ({ server, family: { owner, adult } }) => {
+  const phone = '+12015550124';
+  await switchToPhone(server, adult, phone);
+  await enableFallback(adult);
+  const task = await insertTask(owner, adult, { remind_offset_min: 0 });
+  const payload = { household_id: adult.householdId, task_id: task.id, remind_at: DUE_AT };
+  const send = vi.spyOn(server.context.smsSender, 'send').mockRejectedValue(new Error('Gateway down'));
+  for (let attemptCount = 0; attemptCount < 20; attemptCount += 1) {
+    await expect(runFallbackJob(server.context, payload)).rejects.toThrow('Gateway down');
+  }
+  send.mockRestore();
+  await runFallbackJob(server.context, payload);
+
+  expect(server.mailbox.listMessages(phone)).toHaveLength(1);
+});
+
 test('texts a member who signs in by phone, at most 20 times a day', async ({ server, family: { owner, adult } }) => {
   const phone = '+12015550123';
-  await server.context.pool.query('update users set email = null, phone = $1 where email = $2', [phone, adult.email]);
+  await switchToPhone(server, adult, phone);
   await enableFallback(adult);
   const tasks = await Promise.all(Array.from({ length: 21 }, () => insertTask(owner, adult)));
   await Promise.all(tasks.map((task) => runJobs(server, task)));
