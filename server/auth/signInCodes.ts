@@ -22,6 +22,8 @@ const LIMITS = {
   mailsPerClient: { name: 'mail_client', requestCount: 1000, windowSeconds: secondsInHour },
   smsPerClient: { name: 'sms_client', requestCount: 50, windowSeconds: secondsInHour },
   guessesPerAddress: { name: 'guess_address', requestCount: 50, windowSeconds: secondsInDay },
+  // Keeps one client from spending an address's whole allowance, which would lock its owner out.
+  guessesPerAddressAndClient: { name: 'guess_address_client', requestCount: 15, windowSeconds: secondsInDay },
   guessesPerClient: { name: 'guess_client', requestCount: 500, windowSeconds: secondsInHour },
 };
 
@@ -110,9 +112,11 @@ export function consumeSignInCode(
   code: string,
 ): Promise<void> {
   const addressHash = hashAddress(context, address);
+  const clientKey = getClientKey(context, request);
   const counters = [
+    { limiter: createLimiter(context, 'guessesPerAddressAndClient'), key: `${addressHash}:${clientKey}` },
     { limiter: createLimiter(context, 'guessesPerAddress'), key: addressHash },
-    { limiter: createLimiter(context, 'guessesPerClient'), key: getClientKey(context, request) },
+    { limiter: createLimiter(context, 'guessesPerClient'), key: clientKey },
   ];
   return limitFailedAttempts(counters, 'code_incorrect', () => deleteMatchingCode(context, addressHash, code));
 }
