@@ -1,5 +1,5 @@
+import { truncateLine } from '../input/text';
 import { requireRow, type RowStore } from '../sync/rowStore';
-import { truncateLine } from './importedEvents';
 import { MAX_SOURCE_NAME_LENGTH } from './schemas';
 import { createSource, eraseSource } from './sourceOps';
 

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import { DomainError } from '../errors';
-import { normalizeLine } from '../input/text';
+import { truncateLine } from '../input/text';
 import { createRow } from '../sync/row';
 import { requireRow, type RowStore } from '../sync/rowStore';
 import { addMs, pickEarlier } from '../time/timestamps';
@@ -30,11 +30,6 @@ export interface CalendarRead extends TimeWindow {
 }
 
 type StorableEvent = ReturnType<typeof prepareImportedEvents>[number];
-
-/** Normalizes again after the cut, which can split a surrogate pair. */
-export function truncateLine(text: string, maxLength: number): string {
-  return normalizeLine(normalizeLine(text).slice(0, maxLength));
-}
 
 /** Rounds an all-day range to UTC midnights, and gives an event of no length one minute, or one day. */
 export function normalizeTimes({ start_at: startAt, end_at: endAt, all_day: isAllDay }: EventTimes): EventTimes {

@@ -17,6 +17,11 @@ export function normalizeLine(text: string): string {
   return normalizeParagraphs(text).replace(/\s+/g, ' ');
 }
 
+/** Normalizes again after the cut, which can split a surrogate pair. */
+export function truncateLine(text: string, maxLength: number): string {
+  return normalizeLine(normalizeLine(text).slice(0, maxLength));
+}
+
 /** Removes differences of case, accents and spacing, for searching and matching. */
 export function foldText(text: string): string {
   return normalizeLine(text)

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
+import { truncateLine } from '../input/text';
 import { LANGUAGES } from '../languages';
 import { guessAisle } from '../shopping/aisles';
 import { parseIngredientLine, scaleItemLine, type ItemLine } from '../shopping/itemLine';
@@ -11,10 +12,14 @@ import type { RecipeFields } from './schemas';
 import type { Ingredient } from './types';
 
 const UNKNOWN_AISLE = 'Other';
+/** The largest prime with six digits. */
+const CHECKSUM_MODULUS = 999_983;
+/** A longer run without a space, as in Japanese, is not treated as one word. */
+const LAST_WORD = /[,;:]? \S{0,30}$/;
 
 /** A recipe need not be in the app's language, so the keyword table that knows the most of its names decides. */
 function guessAisles(texts: string[]): string[] {
-  const names = texts.map((text) => parseIngredientLine(text).name.slice(0, MAX_ITEM_NAME_LENGTH));
+  const names = texts.map((text) => parseIngredientLine(text).name);
   const guesses = LANGUAGES.map((language) => names.map((name) => guessAisle(name, language)));
   return maxBy(guesses, (aisles) => aisles.filter((aisle) => aisle !== UNKNOWN_AISLE).length) ?? [];
 }
@@ -29,8 +34,16 @@ export function assignAisles(lines: RecipeFields['ingredients'], earlierIngredie
   }));
 }
 
+function computeChecksum(text: string): number {
+  return text.split('').reduce((sum, character) => (sum * 2 ** 16 + character.charCodeAt(0)) % CHECKSUM_MODULUS, 0);
+}
+
+/** Cuts at a word. Items merge by name, so a checksum keeps apart names that differ only after the cut. */
 function truncateName(name: string): string {
-  return name.length > MAX_ITEM_NAME_LENGTH ? `${name.slice(0, MAX_ITEM_NAME_LENGTH - 1)}…` : name;
+  if (name.length <= MAX_ITEM_NAME_LENGTH) return name;
+  const suffix = `… #${computeChecksum(getNameKey(name))}`;
+  const maxLength = MAX_ITEM_NAME_LENGTH - suffix.length;
+  return truncateLine(name.slice(0, maxLength + 1).replace(LAST_WORD, ''), maxLength) + suffix;
 }
 
 /** What to buy for an ingredient at `factor` times its amount. An unknown aisle is left to the list's own rules. */

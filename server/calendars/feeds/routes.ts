@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 
 import { newFeedSchema, type AddedFeed, type FeedFields } from '../../../domain/calendars/feedLink';
-import { replaceSourceEvents, truncateLine } from '../../../domain/calendars/importedEvents';
+import { replaceSourceEvents } from '../../../domain/calendars/importedEvents';
 import { MAX_SOURCE_NAME_LENGTH } from '../../../domain/calendars/schemas';
 import { createSource } from '../../../domain/calendars/sourceOps';
 import { getSyncWindow } from '../../../domain/calendars/timeWindow';
@@ -11,6 +11,7 @@ import type { CalendarSource } from '../../../domain/calendars/types';
 import { DomainError, parseInput } from '../../../domain/errors';
 import { resolveMemberIds } from '../../../domain/households/members';
 import { assertAdult } from '../../../domain/households/roles';
+import { truncateLine } from '../../../domain/input/text';
 import { assertIdUnused, requireRow, type RowStore } from '../../../domain/sync/rowStore';
 import { authenticateMember, type Membership } from '../../auth/authenticate';
 import type { ServerContext } from '../../context';
