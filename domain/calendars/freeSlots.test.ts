@@ -42,6 +42,12 @@ test('members whom no shared calendar is about are reported as ignored', () => {
   expect(searchTuesday(calendar, [owner, adult, child]).ignoredMemberIds).toEqual([owner.memberId, adult.memberId]);
 });
 
+test('a household event for an ignored member alone does not block', () => {
+  const calendar = createMemoryCalendar();
+  calendar.owner.apply(buildEvent({ ...buildTimes('03-02 07:00', '08:00'), member_ids: [calendar.child.memberId] }));
+  expect(searchTuesday(calendar, [calendar.child]).slots[0]).toEqual(buildTimes('03-02 07:00', '08:00'));
+});
+
 test('no slot is offered past the sync window', () => {
   const search = { memberIds: [], durationMin: 60, firstDate: '2029-01-01', lastDate: '2999-01-01' };
   expect(findFreeSlots(search, { ...createMemoryCalendar().getRows(), now: NOW }).slots).toEqual([]);

@@ -27,6 +27,18 @@ test.for([
   ['2% milk', '1% milk'],
   ['🍎', '🍐'],
   ['Eis', 'Ei'],
+  ['toast', 'toaster'],
 ])('"%s" and "%s" are different items', ([first, second]) => {
   expect(getNameKey(first)).not.toBe(getNameKey(second));
+});
+
+test.for([
+  ['Berries', 'berri'],
+  ['Bay leaves', 'bai leaf'],
+  ['Œufs', 'oeuf'],
+  ['Tomate', 'tomate'],
+  ['Tomaten', 'tomaten'],
+  ['Eier', 'eier'],
+])('"%s" has the key that stored rows hold, "%s"', ([name, expectedKey]) => {
+  expect(getNameKey(name)).toBe(expectedKey);
 });

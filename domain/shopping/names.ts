@@ -22,7 +22,10 @@ export function stemWords(text: string): string {
     .replace(/\p{L}+/gu, stemWord);
 }
 
-/** Two names are the same item when their keys are equal. Accents count, since pâté is not pâtes. */
+/**
+ * Two names are the same item when their keys are equal. Accents count, since pâté is not pâtes.
+ * Rows store the key as `match_key` and `name_key`, so the key of a name must never change.
+ */
 export const getNameKey = memoizeBounded((name: string): string => {
   const plainName = name.normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
   return DISTINCT_PLURALS.includes(plainName) ? plainName : stemWords(plainName);
