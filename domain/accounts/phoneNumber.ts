@@ -2,9 +2,8 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 import { z } from 'zod';
 
 import { createLineSchema } from '../input/schemas';
+import { normalizeIdentifier } from '../input/text';
 
-// Contacts apps wrap a copied number in invisible text direction marks.
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 // 0011 and the like are other countries' exit codes, which the library resolves by region.
 const INTERNATIONAL_PREFIX = /^\(?(\+|00(?!1[01]))/;
 
@@ -13,7 +12,7 @@ export function createPhoneSchema(regionCode: string | null = null) {
   const defaultCountry = regionCode !== null && isSupportedCountry(regionCode) ? regionCode : undefined;
 
   return createLineSchema(40).transform((input, context) => {
-    const text = input.normalize('NFKC').replace(DIRECTION_MARKS, '').replace(INTERNATIONAL_PREFIX, '+');
+    const text = normalizeIdentifier(input).normalize('NFKC').replace(INTERNATIONAL_PREFIX, '+');
     const hasCountryCode = text.startsWith('+');
     const parsed = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
     // The stricter check applies only where the country is a guess, since number ranges change.

@@ -3,12 +3,13 @@ import { z } from 'zod';
 
 import { parseInput } from '../errors';
 import { createLineSchema } from '../input/schemas';
-import { normalizeLine } from '../input/text';
+import { normalizeIdentifier } from '../input/text';
 import { createPhoneSchema, formatPhoneNumber } from './phoneNumber';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const emailSchema = createLineSchema(254)
+  .overwrite(normalizeIdentifier)
   .toLowerCase()
   // A quoted local part may hold commas and angle brackets, which mail headers read as more addresses.
   .refine((address) => isEmail(address, { blacklisted_chars: '"' }), {
@@ -18,7 +19,7 @@ export const emailSchema = createLineSchema(254)
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => normalizeLine(code).normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeIdentifier(code).normalize('NFKC').replace(/[\s-]/g, ''))
   .refine((code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), {
     message: `must be ${SIGN_IN_CODE_LENGTH} digits`,
     params: { code: 'code_malformed' },

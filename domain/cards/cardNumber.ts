@@ -1,6 +1,6 @@
 import isEAN from 'validator/lib/isEAN';
 
-import { normalizeLine } from '../input/text';
+import { normalizeIdentifier } from '../input/text';
 import type { CardCode, CardFormat } from './types';
 
 export const NUMBER_ERROR_MESSAGES = {
@@ -16,17 +16,11 @@ const EAN13_PATTERN = /^\d{13}$/;
 const UPC_A_PATTERN = /^\d{12}$/;
 // U+001D is how scanners report the separator between GS1-128 fields.
 const CODE128_PATTERN = /^[\x1d\x20-\x7e]*$/;
-// Text copied from a web page or an email often carries these.
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const DIGIT_SEPARATORS = /[ .\-\u2010-\u2015]/g;
-
-function normalizeTypedText(text: string): string {
-  return normalizeLine(text.replace(DIRECTION_MARKS, ''));
-}
 
 /** NFKC turns full-width digits into ASCII. */
 function removeSeparators(text: string): string {
-  return normalizeTypedText(text).normalize('NFKC').replace(DIGIT_SEPARATORS, '');
+  return normalizeIdentifier(text).normalize('NFKC').replace(DIGIT_SEPARATORS, '');
 }
 
 export function isNumericFormat(format: CardFormat | null): boolean {
@@ -40,7 +34,7 @@ export function normalizeCardNumber({ number, format }: CardCode): string {
 
 /** Trims typed text, and joins digits that were typed in the groups in which cards print them. */
 export function normalizeTypedNumber(text: string): string {
-  const line = normalizeTypedText(text);
+  const line = normalizeIdentifier(text);
   const digits = line.normalize('NFKC').replace(/ /g, '');
   return /^\d+$/.test(digits) ? digits : line;
 }

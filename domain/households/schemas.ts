@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { colorSchema, createLineSchema, idSchema, timeZoneSchema } from '../input/schemas';
-import { foldText, normalizeLine } from '../input/text';
+import { foldText, normalizeIdentifier } from '../input/text';
 import { findInviteCodeInLink } from './invites';
 
 const householdNameSchema = createLineSchema(80);
@@ -11,7 +11,7 @@ const displayNameSchema = createLineSchema(60);
 export const inviteCodeSchema = z
   .string()
   .overwrite((text) => {
-    const compactText = normalizeLine(findInviteCodeInLink(text) ?? text)
+    const compactText = normalizeIdentifier(findInviteCodeInLink(text) ?? text)
       .normalize('NFKC')
       .replace(/[\s-]/g, '');
     return findInviteCodeInLink(compactText) ?? compactText.toUpperCase();

@@ -2,7 +2,7 @@ import { trim, trimEnd, uniq } from 'es-toolkit';
 import isFQDN from 'validator/lib/isFQDN';
 import { z } from 'zod';
 
-import { normalizeLine } from '../input/text';
+import { normalizeIdentifier } from '../input/text';
 
 const MAX_URL_LENGTH = 2048;
 const MAX_PASTED_TEXT_LENGTH = 10_000;
@@ -16,7 +16,7 @@ function trimPunctuation(word: string): string {
 
 /** The distinct links in pasted text. A bare domain counts only when no link has a scheme. */
 function listWebLinks(text: string): string[] {
-  const line = normalizeLine(text);
+  const line = normalizeIdentifier(text);
   // With no sentence around it, a link's last character is its own.
   if (/^https?:\/\/\S+$/i.test(line) && URL.canParse(line)) return [new URL(line).href];
   const words = line.split(/[ <>"“”‘«»]/);
