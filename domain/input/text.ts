@@ -4,6 +4,8 @@ const UNSTORABLE_CHARACTERS = /[\0\u200b\ufeff\ud800-\udfff]/gu;
 // U+034F after every 30 ends the run. U+FF9E and U+FF9F are letters that NFKC turns into marks.
 const LONG_MARK_RUN = /(?:(?!\u034f)[\p{M}\uff9e\uff9f]){30}(?!\u034f)/gu;
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+/** Letters that Unicode does not decompose. */
+const LETTER_EQUIVALENTS = new Map(Object.entries({ ß: 'ss', œ: 'oe', æ: 'ae', ø: 'o', ł: 'l', ı: 'i' }));
 
 export function normalizeParagraphs(text: string): string {
   return text
@@ -33,5 +35,6 @@ export function foldText(text: string): string {
   return normalizeLine(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[ßœæøłı]/g, (letter) => LETTER_EQUIVALENTS.get(letter) ?? letter);
 }

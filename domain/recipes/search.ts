@@ -5,11 +5,9 @@ import type { Recipe } from './types';
 
 type SearchableRecipe = Pick<Recipe, 'id' | 'title' | 'ingredients'>;
 
-const LETTER_EQUIVALENTS = new Map(Object.entries({ ß: 'ss', œ: 'oe', æ: 'ae', ø: 'o', ł: 'l', ı: 'i' }));
-
-/** Also spells out the letters that Unicode does not decompose, and drops apostrophes, which keyboards vary. */
+/** Also drops apostrophes, which keyboards vary. */
 function toSearchText(text: string): string {
-  return foldText(text).replace(/[ßœæøłı'’]/g, (letter) => LETTER_EQUIVALENTS.get(letter) ?? '');
+  return foldText(text).replace(/['’]/g, '');
 }
 
 // Rows are immutable, so each version of a recipe is folded once.

@@ -64,6 +64,12 @@ describe('suggestions', () => {
     expect(readSuggestions(list, 'CRE')).toEqual(['Ice cream', 'Crème fraîche']);
   });
 
+  test('find a name whose ligature is typed as two letters', ({ list }) => {
+    buyItem(list, 'Œufs');
+
+    expect(readSuggestions(list, 'oeu')).toEqual(['Œufs']);
+  });
+
   test.for([
     ['', []],
     ['mi', ['milk']],
