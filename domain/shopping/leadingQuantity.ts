@@ -31,7 +31,7 @@ const SPELLED_NUMBERS = [
 
 /** Products whose names start with a number. */
 const NUMBERED_NAME =
-  /^(?:00|7[ -]?up\b|5[ -]spice|7[ -]spice|4[ -][ée]pices|4[ -]quarts$|[345][ -](?:cheese (?:pizza|blend|sauce)|fromages$|bean |baies)|1000 island|3 musketeers|5 alive|1664\b|\d+[ -](?:in[ -]1\b|en[ -]1\b|grain\b|korn|volts?\b|v\b|watts?\b|w\b|ply\b|hour\b|minute\b|percent\b|prozent)|[\d.,]+ ?%|\d\d\/\d\d )/i;
+  /^(?:00|7[ -]?up\b|5[ -]spice|7[ -]spice|4[ -][ée]pices|4[ -]quarts$|[345][ -](?:cheese (?:pizza|blend|sauce)|fromages$|bean |baies)|1000 island|3 musketeers|5 alive|1664\b|(?:[468]|\d\d)[ -]pack\b|\d+[ -](?:in[ -]1\b|en[ -]1\b|grain\b|korn|volts?\b|v\b|watts?\b|w\b|ply\b|hour\b|minute\b|percent\b|prozent)|[\d.,]+ ?%|\d\d\/\d\d )/i;
 const UNIT_ADJECTIVE =
   / (?:(?:very|extra|loosely|lightly|firmly|tightly) )?(?:large|medium|small|lg|med|sm|big|little|heaped|heaping|level|rounded|scant|generous|good|packed|thin|thick|fat|full|petite?s?|grande?s?|gros(?:ses?)?|belles?|bonnes?|kleine[rs]?|gro(?:ß|ss)e[rs]?|gehäufter?|gestrichener?|geh\.|gestr\.)(?:[- ]sized?)?(?= )/i;
 /** Names that start with the spelling of a unit. */
