@@ -10,6 +10,8 @@ export interface DatePhrase {
   spans: Span[];
   day?: ParsedComponents;
   time?: ParsedComponents;
+  /** Whether the time is written like "06:30", which only a 24-hour clock does. */
+  hasZeroPaddedHour: boolean;
   partOfDay?: PartOfDay;
 }
 
@@ -70,6 +72,7 @@ export function findDatePhrase(text: string, vocabulary: Vocabulary, now: string
     ),
     day: dayResult?.start,
     time: timeResult?.start,
+    hasZeroPaddedHour: /\b0\d:/.test(timeResult?.text ?? ''),
     partOfDay: partOfDayResult && findPartOfDay(partOfDayResult, vocabulary),
   };
 }

@@ -38,6 +38,8 @@ test.for([
   ['tomorrow call the plumber at 8am', 'call the plumber', '03-02 08:00'],
   ['turn the heating on tonight', 'turn the heating on', '03-01 19:00'],
   ['post the parcel today', 'post the parcel', '03-01 13:00'],
+  ['taxi tomorrow at 06:30', 'taxi', '03-02 06:30'],
+  ['lock up tonight at 12', 'lock up', '03-02 00:00'],
   ['vitamins 8am', 'vitamins', '03-02 08:00'],
   ['check the oven in 20 minutes', 'check the oven', '03-01 12:30'],
   ['feed the cat every evening at 7', 'feed the cat', '03-01 19:00', 'DAILY'],

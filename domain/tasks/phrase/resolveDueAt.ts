@@ -23,11 +23,15 @@ function resolveTimeOfDay({ date, repeat }: SchedulePhrase, vocabulary: Vocabula
   if (!date?.time) return partOfDay && { hours: PART_OF_DAY_HOURS[partOfDay] };
 
   const hours = date.time.get('hour') ?? 0;
+  const minutes = date.time.get('minute') ?? 0;
+  // "Tonight at 12" is the midnight that ends the day.
+  if (partOfDay === 'evening' && hours % 12 === 0) return { hours: 24, minutes };
+
   const isAmbiguous = !date.time.isCertain('meridiem') && hours >= 1 && hours < 12;
   const isAfternoon = partOfDay
     ? partOfDay !== 'morning'
-    : vocabulary.has12HourClock && hours <= LAST_ASSUMED_AFTERNOON_HOUR;
-  return { hours: isAmbiguous && isAfternoon ? hours + 12 : hours, minutes: date.time.get('minute') ?? 0 };
+    : vocabulary.has12HourClock && !date.hasZeroPaddedHour && hours <= LAST_ASSUMED_AFTERNOON_HOUR;
+  return { hours: isAmbiguous && isAfternoon ? hours + 12 : hours, minutes };
 }
 
 /** The due time that `phrase` means. Undefined if it names none, or a day that is over. */
