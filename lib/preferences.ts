@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 import { LANGUAGES } from '../domain/languages';
@@ -49,11 +50,5 @@ export class PreferenceStore {
   }
 }
 
-const storesByServices = new WeakMap<Services, PreferenceStore>();
-
 /** The screens and the background task share one store. */
-export function getPreferenceStore(services: Services): PreferenceStore {
-  const store = storesByServices.get(services) ?? new PreferenceStore(services);
-  storesByServices.set(services, store);
-  return store;
-}
+export const getPreferenceStore = memoize((services: Services) => new PreferenceStore(services));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createLineSchema, createListSchema, createParagraphsSchema, idSchema } from '../input/schemas';
+import { aisleNameSchema } from '../shopping/schemas';
 import {
   isWithinIngredientsLength,
   isWithinStepsLength,
@@ -18,7 +19,7 @@ function describeTotalLimit(maxLength: number) {
 
 const ingredientSchema = z.object({
   text: createLineSchema(1000),
-  aisle: createLineSchema(40).nullish(),
+  aisle: aisleNameSchema.nullish(),
   heading: createLineSchema(MAX_TITLE_LENGTH).optional(),
 });
 

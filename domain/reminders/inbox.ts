@@ -20,7 +20,7 @@ interface InboxSources {
   notices: InboxNotice[];
 }
 
-const NEWS_RETENTION_MS = 2 * millisecondsInWeek;
+const ENTRY_RETENTION_MS = 2 * millisecondsInWeek;
 
 /** A task has one entry: its due reminder, or else how it came to its assignee. */
 function findOwnTaskEntry(task: Task, since: string, now: string): InboxEntry | undefined {
@@ -39,15 +39,15 @@ function listFinishedEntries({ tasks, completions }: InboxSources, memberId: str
   return completions.flatMap(
     ({ id, task_id: taskId, completed_at: at, completed_by: completerId, is_latest: isLatest }) => {
       const task = tasksById.get(taskId);
-      const isNews = task && isLatest && completerId !== memberId && at >= since;
-      return isNews ? [{ id, at, task, kind: 'completed', memberId: completerId }] : [];
+      const isListed = task && isLatest && completerId !== memberId && at >= since;
+      return isListed ? [{ id, at, task, kind: 'completed', memberId: completerId }] : [];
     },
   );
 }
 
 /** What is new for `memberId`, newest first. It is derived from synced rows, so it works offline. */
 export function listInboxEntries(sources: InboxSources, memberId: string, now: string): InboxEntry[] {
-  const since = addMs(now, -NEWS_RETENTION_MS);
+  const since = addMs(now, -ENTRY_RETENTION_MS);
   const entries = [
     ...sources.notices
       .filter((notice) => notice.recipient_id === memberId)

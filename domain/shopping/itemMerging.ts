@@ -4,7 +4,7 @@ import { dropWhile, pick, sortBy } from 'es-toolkit';
 import { isLive } from '../sync/row';
 import { requireRow, type RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
-import { addMs, pickEarlier, pickLater } from '../time/timestamps';
+import { addMs, MAX_TIMESTAMP, pickEarlier, pickLater } from '../time/timestamps';
 import {
   findAdd,
   foldOldAdds,
@@ -22,7 +22,6 @@ import type { LogEntry, ShoppingItem } from './types';
 /** How many items of one name a late add can still meet. It bounds the rows that an add reads. */
 export const MAX_MATCHABLE_ITEM_COUNT = 4;
 
-const STILL_OPEN = '9999';
 const UUID_VERSION_INDEX = 14;
 
 /** The item that `id` names: its own row, or the one that it was merged into. */
@@ -38,7 +37,7 @@ function getOpeningStamp({ log, created_at, relisted_at }: ShoppingItem): string
 
 /** An item whose adds were all taken back counts as never open, so it covers no other add. */
 export function getClosingStamp(item: ShoppingItem): string {
-  return item.log.find(isClosingEntry)?.at ?? (isLive(item) ? STILL_OPEN : getOpeningStamp(item));
+  return item.log.find(isClosingEntry)?.at ?? (isLive(item) ? MAX_TIMESTAMP : getOpeningStamp(item));
 }
 
 function wereOpenTogether(first: ShoppingItem, second: ShoppingItem): boolean {
@@ -73,11 +72,11 @@ export function saveSplitItems(item: ShoppingItem, logs: LogEntry[][], context: 
   });
 }
 
-/** When an item came back onto the list, that is when the two met, whatever the stamps of their adds. */
-function findMeetingStamp(source: ShoppingItem, target: ShoppingItem): string | null {
-  const isTargetLater = target.relisted_at !== null && target.relisted_at > getOpeningStamp(source);
-  // One millisecond later, so that undoing the target's return does not cover the source.
-  return isTargetLater && target.relisted_at ? addMs(target.relisted_at, 1) : source.relisted_at;
+/** The stamp of the relisting that caused a merge, or null if an add caused it. */
+function findMergeStamp(source: ShoppingItem, { relisted_at: targetRelistedAt }: ShoppingItem): string | null {
+  const isTargetLater = targetRelistedAt !== null && targetRelistedAt > getOpeningStamp(source);
+  // One millisecond later, so that undoing the target's relisting does not cover the source.
+  return isTargetLater ? addMs(targetRelistedAt, 1) : source.relisted_at;
 }
 
 /** Changes the UUID's version digit, because a client may give an add the same id as its op. */
@@ -90,19 +89,19 @@ function deriveFoldedAddId(opId: string): string {
 }
 
 function mergeItems(source: ShoppingItem, target: ShoppingItem, context: OpContext): void {
-  const meetingStamp = findMeetingStamp(source, target);
+  const mergeStamp = findMergeStamp(source, target);
   context.store.put('shopping_items', {
     ...source,
     merged_into: target.id,
     match_key: null,
     deleted_at: context.now,
     // `unmergeItem` needs the log as it was before it was restated.
-    log: meetingStamp ? source.log : [],
-    relisted_at: meetingStamp,
+    log: mergeStamp ? source.log : [],
+    relisted_at: mergeStamp,
   });
   redirectAdds(source.log, target.id, context);
 
-  const entries = meetingStamp ? restateLog(source.log, meetingStamp) : source.log;
+  const entries = mergeStamp ? restateLog(source.log, mergeStamp) : source.log;
   const log = foldOldAdds(insertEntries(target.log, entries), target.id, deriveFoldedAddId(context.opId));
   const survivor = { ...target, created_at: pickEarlier(source.created_at, target.created_at) };
   const parts = saveSplitItems(survivor, splitLog(log), context);

@@ -10,7 +10,7 @@ export const MAX_QUANTITY_LENGTH = 500;
 export const MAX_AISLE_COUNT = 40;
 const MAX_ADD_ID_COUNT = 500;
 
-const aisleNameSchema = createLineSchema(40);
+export const aisleNameSchema = createLineSchema(40);
 
 /** The fields of the item editor. */
 export const itemFieldsSchema = z.object({

@@ -1,6 +1,6 @@
 import type { SoftDeletableRow, SyncedRow } from '../sync/row';
 
-/** One change that decides an item's quantity, or whether it is still wanted. */
+/** One change that decides an item's quantity, or whether it is still open. */
 export interface LogEntry {
   /** `withdraw` takes back one add, and `restore` reverts that. The other kinds act on the whole item. */
   kind: 'add' | 'withdraw' | 'restore' | 'edit' | 'tick' | 'untick' | 'delete' | 'undelete';

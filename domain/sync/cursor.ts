@@ -1,6 +1,6 @@
 import type { Member } from '../households/types';
 
-/** A place in a household's change log. The three versions differ only between pages of one pull. */
+/** A position in a household's change log. The three versions differ only between pages of one pull. */
 export interface SyncPosition {
   /** Rows up to this version have been sent. */
   rowVersion: number;

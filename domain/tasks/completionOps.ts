@@ -9,7 +9,7 @@ import { assertIdUnused, createIdQueries, requireRow, type RowQuery, type RowRea
 import type { OpContext } from '../sync/tableRules';
 import { addMs, pickEarlier, pickLater } from '../time/timestamps';
 import { canChangeCompletion, canChangeStatus, canEditNote } from './permissions';
-import { getTaskExpiry, markLatestCompletion } from './retention';
+import { buildLatestCriteria, getTaskExpiry, markLatestCompletion } from './retention';
 import { listComingTurns } from './rotation';
 import { saveTask } from './saveTask';
 import { findNextDueAt } from './schedule';
@@ -110,7 +110,7 @@ export function insertCompletion(payload: OpPayload, context: OpContext): void {
   const advanced = transition ? advanceTask(task, transition, stamp) : task;
   if (transition) saveTask(store, advanced, actor.id);
 
-  const previousLatest = store.find('task_completions', { task_id: taskId, is_latest: true });
+  const previousLatest = store.find('task_completions', buildLatestCriteria(taskId));
   const completion: TaskCompletion = createRow(payload.id, household.id, stamp, {
     ...credit,
     task_id: taskId,
@@ -160,7 +160,7 @@ export function listCompletionQueries({ op, payload }: OpDraft): RowQuery[] {
   return [
     ...createIdQueries('members', [payload.completed_by]),
     { table: 'tasks', criteria: { id: fields.task_id } },
-    { table: 'task_completions', criteria: { task_id: fields.task_id, is_latest: true } },
+    { table: 'task_completions', criteria: buildLatestCriteria(fields.task_id) },
     { table: 'task_completions', criteria: buildOccurrenceCriteria(fields.task_id, fields.occurrence_due_at) },
   ];
 }

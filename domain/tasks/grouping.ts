@@ -1,8 +1,7 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { sortBy } from 'es-toolkit';
 
-import { fromWallClock, toWallClock } from '../time/wallClock';
+import { MAX_TIMESTAMP } from '../time/timestamps';
+import { getDayStart } from '../time/wallClock';
 import { isSnoozed } from './snooze';
 import { getDoneAt } from './status';
 import type { Task } from './types';
@@ -10,10 +9,8 @@ import type { Task } from './types';
 export const DATE_GROUPS = ['overdue', 'today', 'week', 'upcoming', 'undated', 'snoozed', 'done'] as const;
 export type DateGroup = (typeof DATE_GROUPS)[number];
 
-export const AFTER_EVERY_TIMESTAMP = '9999';
-
 export function sortTasks(tasks: Task[]): Task[] {
-  return sortBy(tasks, [(task) => task.due_at ?? AFTER_EVERY_TIMESTAMP, 'created_at', 'id']);
+  return sortBy(tasks, [(task) => task.due_at ?? MAX_TIMESTAMP, 'created_at', 'id']);
 }
 
 export function isOverdue(task: Task, now: string): boolean {
@@ -22,9 +19,9 @@ export function isOverdue(task: Task, now: string): boolean {
 
 /** Puts each task in exactly one group. A task that was done over a week ago is left out. */
 export function groupTasksByDate(tasks: Task[], now: string, timeZone: string): Record<DateGroup, Task[]> {
-  const today = startOfDay(toWallClock(now, timeZone));
-  const getDayStart = (dayOffset: number) => fromWallClock(addDays(today, dayOffset), timeZone);
-  const [weekAgo, tomorrow, weekEnd] = [getDayStart(-7), getDayStart(1), getDayStart(8)];
+  const weekAgo = getDayStart(now, timeZone, -7);
+  const tomorrow = getDayStart(now, timeZone, 1);
+  const weekEnd = getDayStart(now, timeZone, 8);
 
   function getDateGroup(task: Task): DateGroup {
     if (task.status === 'done') return 'done';

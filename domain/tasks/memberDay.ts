@@ -1,8 +1,8 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { fromWallClock, toWallClock } from '../time/wallClock';
-import { AFTER_EVERY_TIMESTAMP, groupTasksByDate } from './grouping';
+import { MAX_TIMESTAMP } from '../time/timestamps';
+import { getDayStart } from '../time/wallClock';
+import { groupTasksByDate } from './grouping';
 import type { Task, TaskCompletion } from './types';
 
 /** One occurrence in a member's day. */
@@ -25,7 +25,7 @@ export function listDayItems(
   now: string,
   timeZone: string,
 ): DayItem[] {
-  const dayStart = fromWallClock(startOfDay(toWallClock(now, timeZone)), timeZone);
+  const dayStart = getDayStart(now, timeZone);
   const doneItems = completions
     .filter((completion) => completion.completed_by === memberId && completion.completed_at >= dayStart)
     .flatMap((completion) => {
@@ -36,5 +36,5 @@ export function listDayItems(
   const { overdue, today, undated } = groupTasksByDate(ownTasks, now, timeZone);
   const openItems = [...overdue, ...today, ...undated].map((task) => buildItem(task, task.due_at));
   const items = uniqBy([...doneItems, ...openItems], ({ key }) => key);
-  return sortBy(items, [({ dueAt }) => dueAt ?? AFTER_EVERY_TIMESTAMP, 'key']);
+  return sortBy(items, [({ dueAt }) => dueAt ?? MAX_TIMESTAMP, 'key']);
 }

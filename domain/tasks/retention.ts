@@ -24,6 +24,10 @@ export function getCompletionExpiry(completion: TaskCompletion): string | null {
   );
 }
 
+export function buildLatestCriteria(taskId: string) {
+  return { task_id: taskId, is_latest: true };
+}
+
 /** Sets `is_latest` and `is_pinned` on `candidates`, which must include the most recent completion of `task`. */
 export function markLatestCompletion(store: RowStore, task: Task, candidates: TaskCompletion[], stamp: string): void {
   const latest = sortBy(candidates, ['completed_at', (row) => row.occurrence_due_at ?? '']).at(-1);

@@ -8,7 +8,7 @@ import { createRow, mergeFields, overwriteFields } from '../sync/row';
 import { assertIdUnused, requireRow, type RowQuery } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { canChangeStatus } from './permissions';
-import { markLatestCompletion } from './retention';
+import { buildLatestCriteria, markLatestCompletion } from './retention';
 import { listComingTurns, normalizeRotation } from './rotation';
 import { saveTask } from './saveTask';
 import { findNextDueAt, startSchedule } from './schedule';
@@ -20,10 +20,6 @@ const SNOOZE_FIELDS = ['id', ...Object.keys(snoozeChangesSchema.shape)];
 
 function resolveRotation(memberIds: string[], context: OpContext): string[] {
   return normalizeRotation(resolveMemberIds(memberIds, context));
-}
-
-function buildLatestCriteria(taskId: string) {
-  return { task_id: taskId, is_latest: true };
 }
 
 export function insertTask(payload: OpPayload, context: OpContext): void {

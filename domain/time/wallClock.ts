@@ -1,5 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { getOffsetMs } from './zoneOffset';
 
@@ -43,4 +45,9 @@ export function fromWallClock(wallClock: WallClock, timeZone: string): string {
     (offset) => offsetBefore === offsetAfter || getOffsetMs(wallMs - offset, timeZone) === offset,
   );
   return new Date(wallMs - (matchingOffset ?? offsetBefore)).toISOString();
+}
+
+/** The first instant in `timeZone` of the day that is `dayOffset` days after `now`. */
+export function getDayStart(now: string, timeZone: string, dayOffset = 0): string {
+  return fromWallClock(addDays(startOfDay(toWallClock(now, timeZone)), dayOffset), timeZone);
 }

@@ -84,7 +84,7 @@ export class ReminderScheduler {
     });
   }
 
-  /** Spares a run of shopping ticks from planning every reminder after each one. */
+  /** Skips the run if the last one was in the same minute and `SOURCE_TABLES` are unchanged. */
   async reconcileIfStale(): Promise<void> {
     const { getRows, getNow } = this.options;
     const { lastRun } = this;

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { isEqual } from 'es-toolkit';
+import { isEqual, memoize } from 'es-toolkit';
 
 import { accountSchema, type Account, type SignInResponse } from '../../domain/accounts/schemas';
 import type { DomainError } from '../../domain/errors';
@@ -164,11 +164,5 @@ export class SessionManager {
   }
 }
 
-const managersByServices = new WeakMap<Services, SessionManager>();
-
 /** The screens and the background task share one manager, so that the queue has a single writer. */
-export function getSessionManager(services: Services): SessionManager {
-  const manager = managersByServices.get(services) ?? new SessionManager(services);
-  managersByServices.set(services, manager);
-  return manager;
-}
+export const getSessionManager = memoize((services: Services) => new SessionManager(services));
