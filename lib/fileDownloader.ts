@@ -2,7 +2,7 @@ import { debounce } from 'es-toolkit';
 
 import { NetworkError, REQUEST_TIMEOUT_MS } from './api/apiClient';
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   fileName: string;

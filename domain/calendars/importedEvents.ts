@@ -25,7 +25,7 @@ export interface ImportedEvent extends EventTimes {
 }
 
 /** Every event of one calendar that overlaps the window. */
-export interface CalendarRead extends TimeWindow {
+interface CalendarRead extends TimeWindow {
   events: ImportedEvent[];
 }
 

@@ -1,14 +1,14 @@
 import type { BarcodeSymbol } from './encodeBarcode';
 
 /** The space for a barcode, in points. */
-export interface BarcodeArea {
+interface BarcodeArea {
   width: number;
   height: number;
   pixelRatio: number;
 }
 
 /** An SVG of `width` by `height` points, quiet zones included. `path` holds the dark modules. */
-export interface BarcodeLayout {
+interface BarcodeLayout {
   width: number;
   height: number;
   viewBox: string;

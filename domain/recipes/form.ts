@@ -5,7 +5,7 @@ import { recipeFieldsSchema } from './schemas';
 import type { Recipe } from './types';
 
 /** The editor's fields as typed. Lists hold one entry a line, so that a whole recipe can be pasted. */
-export type RecipeFormValues = Record<keyof z.input<typeof recipeFieldsSchema>, string>;
+type RecipeFormValues = Record<keyof z.input<typeof recipeFieldsSchema>, string>;
 
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]/;
 

@@ -17,7 +17,7 @@ export interface Reminder {
   dueAt: string | null;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** For each task whose reminder time has passed, the latest such reminder. */
   past: Reminder[];
   /** The nearest reminders still to come, earliest first. */

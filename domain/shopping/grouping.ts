@@ -4,7 +4,7 @@ import type { Language } from '../languages';
 import { guessAisle } from './aisles';
 import type { ShoppingItem } from './types';
 
-export interface AisleGroup {
+interface AisleGroup {
   aisle: string;
   items: ShoppingItem[];
 }

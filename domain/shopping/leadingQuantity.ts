@@ -2,7 +2,7 @@ import { RANGE_SOURCE } from './numbers';
 import { findUnit, isLengthUnit, isMeasureUnit, type Unit } from './units';
 
 /** A quantity read from the start of a line. */
-export interface LeadingQuantity {
+interface LeadingQuantity {
   quantity: string;
   unit: Unit | undefined;
   /** The rest of the line, untrimmed. */

@@ -6,7 +6,7 @@ import { formatDecimal, formatFraction, hasFraction, parseNumber, RANGE_SOURCE }
 import { findUnit, getConversion, type Unit } from './units';
 
 /** A number or a range, and what it counts. */
-export interface Amount {
+interface Amount {
   min: number;
   max: number;
   /** The text after the number, as in "cups" or "(14 ounce) cans". Empty for a plain count. */

@@ -10,7 +10,7 @@ import { isTableName } from './tables';
 /** A well-formed op, or the 422 result of a malformed one. */
 export type BatchEntry = PendingOp | OpResult;
 
-export interface OpBatch {
+interface OpBatch {
   householdId: string | undefined;
   entries: BatchEntry[];
 }

@@ -49,7 +49,7 @@ export interface OpsResponse {
   results: OpResult[];
 }
 
-export type RowsByTable = { [Table in TableName]?: Tables[Table][] };
+type RowsByTable = { [Table in TableName]?: Tables[Table][] };
 
 export interface SyncResponse {
   cursor: string;

@@ -15,7 +15,7 @@ export interface OpContext {
 }
 
 /** Validates `payload`, checks the actor's role and writes to `context.store`, or throws a DomainError. */
-export type OpHandler = (payload: OpPayload, context: OpContext) => void;
+type OpHandler = (payload: OpPayload, context: OpContext) => void;
 
 /** What one synced table permits. An op type without a handler is refused with 403. */
 export interface TableRules<Row> {

@@ -7,7 +7,7 @@ import { addMs } from '../time/timestamps';
 import { fromWallClock, toWallClock, type WallClock } from '../time/wallClock';
 import type { Task } from './types';
 
-export interface SnoozeOption {
+interface SnoozeOption {
   kind: 'hour' | 'tonight' | 'tomorrow';
   until: string;
 }

@@ -1,7 +1,7 @@
 import { getFieldStamp, isLive, overwriteFields } from '../sync/row';
 import type { Task } from './types';
 
-export type StatusFields = Pick<Task, 'status' | 'snoozed_until' | 'snooze_ended_at'>;
+type StatusFields = Pick<Task, 'status' | 'snoozed_until' | 'snooze_ended_at'>;
 
 export const OPEN_STATUS: StatusFields = { status: 'open', snoozed_until: null, snooze_ended_at: null };
 export const DONE_STATUS: StatusFields = { ...OPEN_STATUS, status: 'done' };

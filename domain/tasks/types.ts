@@ -1,6 +1,6 @@
 import type { SoftDeletableRow, SyncedRow } from '../sync/row';
 
-export type TaskStatus = 'open' | 'done' | 'snoozed';
+type TaskStatus = 'open' | 'done' | 'snoozed';
 
 export interface Task extends SoftDeletableRow {
   title: string;

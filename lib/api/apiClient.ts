@@ -14,7 +14,7 @@ export class NetworkError extends Error {
   }
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   /** An ArrayBuffer is sent as it is, and anything else as JSON. */
   body?: unknown;
   query?: Record<string, string>;

@@ -22,9 +22,9 @@ const manifestSchema = z.object({
   checkpoint: checkpointSchema,
 });
 
-export type Checkpoint = z.infer<typeof checkpointSchema>;
+type Checkpoint = z.infer<typeof checkpointSchema>;
 
-export interface CachedRows {
+interface CachedRows {
   snapshot: TableSnapshot;
   checkpoint: Checkpoint;
 }

@@ -6,14 +6,14 @@ import { Observable } from '../observable';
 import { Replica, type ReplicaOptions } from './replica';
 import { SyncTransport, type PullOptions } from './transport';
 
-export interface SyncClientOptions extends ReplicaOptions {
+interface SyncClientOptions extends ReplicaOptions {
   api: ApiClient;
   householdId: string;
   /** Called when the user has left and rejoined the household, and so has a new member id. */
   onMemberChange?(): void;
 }
 
-export type ConnectionStatus = 'online' | 'offline' | 'serverError';
+type ConnectionStatus = 'online' | 'offline' | 'serverError';
 
 /** Moves ops from a replica to the server, and rows back. `SyncLoop` decides when. */
 export class SyncClient {

@@ -10,7 +10,7 @@ import { resolveDueAt, type SchedulePhrase } from './resolveDueAt';
 import { maskSpans, tokenize, type Span } from './tokens';
 import { VOCABULARIES } from './vocabulary';
 
-export interface PhraseContext {
+interface PhraseContext {
   language: Language;
   members: NamedMember[];
   now: string;
