@@ -23,6 +23,9 @@ const SCANNER_SETTINGS: BarcodeSettings = {
   ],
 };
 
+// Android decodes binary content as UTF-8, and substitutes this character for invalid bytes.
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export function NativeBarcodeScanner({ onScan, onError }: BarcodeScannerProps) {
   // The camera reports a barcode again for every frame that shows it.
   const hasScanned = useRef(false);
@@ -30,7 +33,7 @@ export function NativeBarcodeScanner({ onScan, onError }: BarcodeScannerProps) {
   function handleBarcode({ type, data, raw }: BarcodeScanningResult) {
     // On Android `data` is display text and `raw` is the content. On iOS `data` is missing for binary content.
     const content = raw || data;
-    if (hasScanned.current || !content) return;
+    if (hasScanned.current || !content || content.includes(REPLACEMENT_CHARACTER)) return;
     hasScanned.current = true;
     onScan({ type, data: content });
   }

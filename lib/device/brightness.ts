@@ -7,25 +7,32 @@ import type { ScreenBrightness } from '../cards/devices';
 
 const KEEP_AWAKE_TAG = 'raisedBrightness';
 
+/** Returns a function that restores the current brightness. */
+async function saveBrightness(): Promise<() => Promise<void>> {
+  // Android only has to drop the window's override. Reading its level rejects if `screen_auto_brightness_adj` is unset.
+  if (Platform.OS === 'android') return restoreSystemBrightnessAsync;
+  const level = await getBrightnessAsync();
+  return () => setBrightnessAsync(level);
+}
+
 export function createDeviceBrightness(): ScreenBrightness {
   // Without it, a restore could overtake a raise that is still reading the level.
   const mutex = new Mutex();
-  let savedLevel: number | null = null;
+  let restoreBrightness: (() => Promise<void>) | null = null;
 
   return {
     raise: () =>
       mutex.runExclusive(async () => {
-        savedLevel ??= await getBrightnessAsync();
+        restoreBrightness ??= await saveBrightness();
         await setBrightnessAsync(1);
         await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
       }),
 
     restore: () =>
       mutex.runExclusive(async () => {
-        if (savedLevel === null) return;
-        // Setting a level on Android would keep overriding automatic brightness. On iOS the restore call does nothing.
-        await (Platform.OS === 'android' ? restoreSystemBrightnessAsync() : setBrightnessAsync(savedLevel));
-        savedLevel = null;
+        if (!restoreBrightness) return;
+        await restoreBrightness();
+        restoreBrightness = null;
         await deactivateKeepAwake(KEEP_AWAKE_TAG);
       }),
   };

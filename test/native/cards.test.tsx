@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getBrightnessAsync } from 'expo-brightness';
 import { Camera } from 'expo-camera';
 import { AppState, Platform } from 'react-native';
 
@@ -17,7 +18,7 @@ const mockDisplay = {};
 jest.mock('expo-brightness', () => {
   const isAndroid = jest.requireActual('react-native').Platform.OS === 'android';
   return {
-    getBrightnessAsync: async () => mockDisplay.windowLevel ?? mockDisplay.systemLevel,
+    getBrightnessAsync: jest.fn(),
     setBrightnessAsync: async (level) => (mockDisplay[isAndroid ? 'windowLevel' : 'systemLevel'] = level),
     restoreSystemBrightnessAsync: async () => (mockDisplay.windowLevel = null),
   };
@@ -44,7 +45,10 @@ const RAISED_DISPLAY = {
   isKeptAwake: true,
 };
 
-beforeEach(() => void Object.assign(mockDisplay, NORMAL_DISPLAY));
+beforeEach(() => {
+  Object.assign(mockDisplay, NORMAL_DISPLAY);
+  getBrightnessAsync.mockImplementation(async () => mockDisplay.windowLevel ?? mockDisplay.systemLevel);
+});
 
 function emitBarcode(result) {
   fireEvent(screen.UNSAFE_getByType('CameraView'), 'barcodeScanned', result);
@@ -75,6 +79,15 @@ describe('brightness', () => {
 
     expect(mockDisplay.systemLevel).toBe(0.6);
   });
+
+  if (Platform.OS === 'android') {
+    test('raises the level when the system level cannot be read', async () => {
+      getBrightnessAsync.mockRejectedValue(new Error('SettingNotFoundException: screen_auto_brightness_adj'));
+      await createDeviceBrightness().raise();
+
+      expect(mockDisplay).toEqual(RAISED_DISPLAY);
+    });
+  }
 });
 
 describe('camera', () => {
@@ -95,6 +108,10 @@ describe('camera', () => {
 
   test('skips a barcode without text', () => {
     expect(collectScans([{ type: 'qr' }, { type: 'qr', data: '1' }])).toEqual(['1']);
+  });
+
+  test('skips binary content that was decoded with replacement characters', () => {
+    expect(collectScans([{ type: 'qr', data: 'null', raw: 'A\uFFFD7' }])).toEqual([]);
   });
 
   test.each([
