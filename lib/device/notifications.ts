@@ -28,6 +28,13 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+/** The user can turn off the channel alone, and the permission then still reads as granted. */
+async function isAndroidChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+}
+
 async function createReminderCategory(): Promise<void> {
   const actions = REMINDER_ACTIONS.map((identifier) => ({
     identifier,
@@ -59,11 +66,13 @@ function buildTrigger(at: string): ExpoNotifications.NotificationTriggerInput {
 
 export const deviceNotifications: Notifications = {
   async getPermission() {
+    if (await isAndroidChannelBlocked()) return 'denied';
     const permission = await ExpoNotifications.getPermissionsAsync();
     return toPermissionStatus({ ...permission, granted: isGranted(permission) });
   },
 
   async requestPermission() {
+    if (await isAndroidChannelBlocked()) return 'denied';
     // Android 13 shows no prompt until a channel exists.
     await createAndroidChannel();
     return isGranted(await ExpoNotifications.requestPermissionsAsync()) ? 'granted' : 'denied';

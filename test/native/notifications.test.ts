@@ -1,5 +1,6 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import '../../i18n';
 import { deviceNotifications } from '../../lib/device/notifications';
@@ -50,3 +51,17 @@ test('a tap on the notification itself is the open action', () => {
 
   expect(listener.mock.calls).toEqual([[{ action: 'open', notification: REMINDER }]]);
 });
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['getPermission', 'NONE', 'denied'],
+    ['requestPermission', 'NONE', 'denied'],
+    ['getPermission', 'LOW', 'granted'],
+  ])('%s with channel importance %s returns %s', async (method, importance, expected) => {
+    ExpoNotifications.getNotificationChannelAsync.mockResolvedValueOnce({
+      importance: ExpoNotifications.AndroidImportance[importance],
+    });
+
+    expect(await deviceNotifications[method]()).toBe(expected);
+  });
+}

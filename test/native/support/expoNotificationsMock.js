@@ -9,6 +9,7 @@ const requestsById = new Map();
 
 export const setNotificationHandler = () => {};
 export const setNotificationChannelAsync = async () => null;
+export const getNotificationChannelAsync = jest.fn(async () => null);
 export const setNotificationCategoryAsync = jest.fn(async () => null);
 export const getPermissionsAsync = async () => GRANTED;
 export const requestPermissionsAsync = async () => GRANTED;
