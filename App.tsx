@@ -6,10 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { lightColors } from './constants/theme';
 import { ServicesContext } from './contexts/ServicesContext';
+import { useObservable } from './hooks/useObservable';
+import { reducedMotion } from './lib/device/reducedMotion';
 import { reportError } from './lib/reportError';
 import type { Services } from './lib/services';
 import { PreferencesGate } from './navigation/PreferencesGate';
@@ -21,9 +24,18 @@ function AppCrash({ resetErrorBoundary }: FallbackProps) {
   return <ProblemScreen message={t('common.problem.crash')} onRetry={resetErrorBoundary} />;
 }
 
+/** Reanimated reads the reduced-motion setting only at launch. This passes it a later change. */
+function ReducedMotionOverride() {
+  const wasMotionReducedAtLaunch = useReducedMotion();
+  const isMotionReduced = useObservable(reducedMotion);
+  if (isMotionReduced === wasMotionReducedAtLaunch) return null;
+  return <ReducedMotionConfig mode={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never} />;
+}
+
 export default function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView style={styles.root}>
+      <ReducedMotionOverride />
       <KeyboardProvider>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ServicesContext value={services}>

@@ -6,15 +6,16 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { TickEffectsProvider } from '../contexts/TickEffectsContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useDeviceCalendarLifecycle } from '../hooks/useDeviceCalendars';
 import type { LinkedValue } from '../hooks/useLinkedValue';
+import { useObservable } from '../hooks/useObservable';
 import { useRowSelector } from '../hooks/useRows';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
+import { reducedMotion } from '../lib/device/reducedMotion';
 import FirstSyncScreen from '../screens/onboarding/FirstSyncScreen';
 import { ReminderEffects } from './ReminderEffects';
 import { rootStack } from './routes';
@@ -22,7 +23,7 @@ import { REDUCED_MOTION_OPTIONS } from './screenOptions';
 
 const Navigation = createStaticNavigation(
   rootStack.with(function RootNavigator({ Navigator }) {
-    return <Navigator screenOptions={useReducedMotion() ? REDUCED_MOTION_OPTIONS : undefined} />;
+    return <Navigator screenOptions={useObservable(reducedMotion) ? REDUCED_MOTION_OPTIONS : undefined} />;
   }),
 );
 
