@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { buildItem, createMemoryList } from '../../test/support/shopping';
 import { newItemSchema } from '../shopping/schemas';
-import { listIndexesOnList, toShoppingItem } from './ingredients';
+import { listIndexesOnList, listIndexesToBuy, toShoppingItem } from './ingredients';
 
 const FLOUR = { text: '2 ½ cups flour, sifted', aisle: 'Pantry' };
 const LONG_LINE = 'Whichever seasonal vegetables look best at the Saturday market that morning but never';
@@ -24,10 +24,10 @@ test('a line that cannot be parsed goes on whole, with its aisle left to the lis
 
 test('a name that is too long for an item is cut at a word and marked with an ellipsis', () => {
   const [item] = addLinesToList([LONG_LINE]);
-  expect(item.name).toMatch(/^Whichever seasonal vegetables look best at the Saturday market that… #\d+$/);
+  expect(item.name).toBe('Whichever seasonal vegetables look best at the Saturday… that morning but never');
 });
 
-test('long lines that differ only after the cut stay separate items', () => {
+test('long lines that differ only at the end stay separate items', () => {
   expect(addLinesToList([`${LONG_LINE} turnips`, `${LONG_LINE} leeks`])).toHaveLength(2);
 });
 
@@ -37,7 +37,7 @@ test('the same long line merges with itself, whatever its case', () => {
 
 test('a long name without spaces is cut between characters', () => {
   const item = toShoppingItem({ text: '🌶'.repeat(400), aisle: 'Other' }, 1);
-  expect(newItemSchema.parse(item).name).toMatch(/^🌶{35}… #\d+$/u);
+  expect(newItemSchema.parse(item).name).toMatch(/^🌶{39}…$/u);
 });
 
 test('only open items count as on the list', () => {
@@ -48,4 +48,15 @@ test('only open items count as on the list', () => {
     { name: 'Lemon', done: false, deleted_at: '2027-03-01T00:00:00.000Z' },
   ];
   expect(listIndexesOnList(ingredients, items)).toEqual([0]);
+});
+
+test('tap water is not among the ingredients to buy', () => {
+  const texts = [
+    '300 ml warm water',
+    "20 cl d'eau tiède",
+    '1 l heißes Wasser',
+    '1 tsp rose water',
+    '1 cup sparkling water',
+  ];
+  expect(listIndexesToBuy(texts.map((text) => ({ text, aisle: 'Other' })))).toEqual([3, 4]);
 });

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
-import { truncateLine } from '../input/text';
+import { foldText, truncateLine } from '../input/text';
 import { LANGUAGES } from '../languages';
 import { guessAisle } from '../shopping/aisles';
 import { parseIngredientLine, scaleItemLine, type ItemLine } from '../shopping/itemLine';
@@ -12,10 +12,12 @@ import type { RecipeFields } from './schemas';
 import type { Ingredient } from './types';
 
 const UNKNOWN_AISLE = 'Other';
-/** The largest prime with six digits. */
-const CHECKSUM_MODULUS = 999_983;
+const KEPT_END_LENGTH = 24;
+const ELLIPSIS = '… ';
 /** A longer run without a space, as in Japanese, is not treated as one word. */
 const LAST_WORD = /[,;:]? \S{0,30}$/;
+const TAP_WATER =
+  /^(?:(?:cold|warm|hot|boiling|iced?|tap) )?water$|^eau(?: (?:froide|tiede|chaude|bouillante))?$|^(?:(?:kaltes|warmes|heisses|kochendes) )?wasser$/;
 
 /** A recipe need not be in the app's language, so the keyword table that knows the most of its names decides. */
 function guessAisles(texts: string[]): string[] {
@@ -34,14 +36,10 @@ export function assignAisles(lines: RecipeFields['ingredients'], earlierIngredie
   }));
 }
 
-function computeChecksum(text: string): number {
-  return text.split('').reduce((sum, character) => (sum * 2 ** 16 + character.charCodeAt(0)) % CHECKSUM_MODULUS, 0);
-}
-
-/** Cuts at a word. Items merge by name, so a checksum keeps apart names that differ only after the cut. */
+/** Cuts at a word, and keeps the last words too, because items with equal names merge. */
 function truncateName(name: string): string {
   if (name.length <= MAX_ITEM_NAME_LENGTH) return name;
-  const suffix = `… #${computeChecksum(getNameKey(name))}`;
+  const suffix = (ELLIPSIS + name.slice(-KEPT_END_LENGTH).replace(/^\S* ?/, '')).trim();
   const maxLength = MAX_ITEM_NAME_LENGTH - suffix.length;
   return truncateLine(name.slice(0, maxLength + 1).replace(LAST_WORD, ''), maxLength) + suffix;
 }
@@ -57,5 +55,12 @@ export function listIndexesOnList(ingredients: Ingredient[], items: ShoppingItem
   const openKeys = new Set(items.filter((item) => isLive(item) && !item.done).map(({ name }) => getNameKey(name)));
   return ingredients.flatMap((ingredient, index) =>
     openKeys.has(getNameKey(toShoppingItem(ingredient, 1).name)) ? index : [],
+  );
+}
+
+/** The indexes of all ingredients but tap water. */
+export function listIndexesToBuy(ingredients: Ingredient[]): number[] {
+  return ingredients.flatMap(({ text }, index) =>
+    TAP_WATER.test(foldText(parseIngredientLine(text).name)) ? [] : index,
   );
 }

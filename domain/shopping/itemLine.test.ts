@@ -76,6 +76,16 @@ test('a pasted list loses its bullets, numbering and blank lines', () => {
   ]);
 });
 
+test.for([
+  ['butter, yogurt, and a gift for Sam', ['butter', 'yogurt', 'a gift for Sam']],
+  ['1,5 kg Kartoffeln,Milch; 6 Eier,', ['Kartoffeln', 'Milch', 'Eier']],
+  ['milk, the blue one', ['milk, the blue one']],
+  ['chicken thighs, boneless, skinless', ['chicken thighs, boneless, skinless']],
+  ['milk, 2', ['milk']],
+])('"%s" adds %j', ([text, names]) => {
+  expect(parseItemLines(text).map(({ name }) => name)).toEqual(names);
+});
+
 describe('parseIngredientLine', () => {
   test.for([
     ['2 ½ cups flour, sifted', 'flour', '2 ½ cups'],

@@ -17,6 +17,8 @@ const MAX_BARE_TRAILING_COUNT = 48;
 const LIST_MARKER = /^(?:(?:[-–—*+>•◦▪▫■□▢●○‣⁃·☐☑☒✓✔✅]\ufe0f?|\[[ x]?\]|\d{1,3}[.)](?= )) ?){1,3}/i;
 const APPROXIMATION =
   /^(?:about|approx\.?|approximately|around|roughly|scant|heaping|generous|environ|ca\.|etwa|~) ?(?=[\d¼-¾⅐-⅞])/i;
+/** A comma before a digit may be a decimal separator. */
+const ITEM_SEPARATOR = /,(?!\d)(?: (?:and|et|und) )?|;/;
 const PARTITIVE = /^(?:of (?:an? |the )?|de |d['’])/i;
 const TRAILING_SEPARATOR = /[,:] | [-–—] | \(| [x×] ?(?=\d)|×| /gi;
 /** What joins an amount to the same amount in other units, as in "150g/5oz". */
@@ -93,11 +95,21 @@ export function parseItemLine(text: string): ItemLine {
   return splitQuantity(removeListMarker(text));
 }
 
-/** Parses pasted text, one item a line. Blank lines and bare bullets are skipped. */
+/** Commas separate items only in a line that names two known products, so "milk, the blue one" stays whole. */
+function parseSeparatedItems(line: string): ItemLine[] {
+  const items = line.length <= MAX_PARSED_LENGTH ? line.split(ITEM_SEPARATOR).map(parseItemLine) : [];
+  const isList =
+    items.length > 1 &&
+    items.filter(({ name }) => isKnownProduct(name)).length > 1 &&
+    items.every(({ name }) => readLeadingQuantity(name)?.rest !== '');
+  return isList ? items : [parseItemLine(line)];
+}
+
+/** Parses pasted text, with items on their own lines or between commas. Blank lines and bare bullets are skipped. */
 export function parseItemLines(text: string): ItemLine[] {
   return text
     .split(/[\n\r\u2028\u2029]/)
-    .map(parseItemLine)
+    .flatMap(parseSeparatedItems)
     .filter(({ name }) => name !== '');
 }
 

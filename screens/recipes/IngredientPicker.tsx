@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Stepper } from '../../components/Stepper';
 import { layout } from '../../constants/layout';
 import { spacing } from '../../constants/theme';
-import { listIndexesOnList } from '../../domain/recipes/ingredients';
+import { listIndexesOnList, listIndexesToBuy } from '../../domain/recipes/ingredients';
 import { MAX_SERVINGS } from '../../domain/recipes/limits';
 import type { Recipe } from '../../domain/recipes/types';
 import { scaleItemLine } from '../../domain/shopping/itemLine';
@@ -26,7 +26,7 @@ export function IngredientPicker({ recipe }: { recipe: Recipe }) {
   const items = useRows('shopping_items');
   const indexesOnList = useMemo(() => listIndexesOnList(ingredients, items), [ingredients, items]);
   const allIndexes = range(ingredients.length);
-  const [checkedIndexes, setCheckedIndexes] = useState(allIndexes);
+  const [checkedIndexes, setCheckedIndexes] = useState(() => listIndexesToBuy(ingredients));
   // A recipe that names no servings scales by whole batches.
   const [count, setCount] = useState(servings ?? 1);
   const factor = count / (servings ?? 1);

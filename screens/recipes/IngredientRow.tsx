@@ -26,7 +26,7 @@ export function IngredientRow({ text, heading, isChecked, isOnList, onToggle }: 
         </AppText>
       )}
       <Touchable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={styles.row}>
-        <CheckCircle isChecked={isChecked} />
+        <CheckCircle isSelection isChecked={isChecked} />
         <View style={styles.content}>
           <AppText style={layout.shrink}>{text}</AppText>
           {isOnList && <Tag icon="cart-outline" tone="accent" label={t('recipes.detail.onList')} />}

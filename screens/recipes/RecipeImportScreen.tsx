@@ -10,9 +10,11 @@ import { useShowToast } from '../../contexts/ToastContext';
 import { DomainError } from '../../domain/errors';
 import { isAdult } from '../../domain/households/roles';
 import type { RecipeFields } from '../../domain/recipes/schemas';
+import { isLive } from '../../domain/sync/row';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { useRecipeActions } from '../../hooks/useRecipeActions';
 import { useRecipeImport } from '../../hooks/useRecipeImport';
+import { useRows } from '../../hooks/useRows';
 import { describeError } from '../../lib/format/errors';
 import { RecipeForm } from './RecipeForm';
 import { RecipeLinkForm } from './RecipeLinkForm';
@@ -28,6 +30,9 @@ export default function RecipeImportScreen({ route }: StaticScreenProps<{ url?: 
   const { createRecipe } = useRecipeActions();
   const { previewRequest, saveRequest } = useRecipeImport(() => navigate('Premium', { feature: 'recipeImports' }));
   const { data: preview, error: previewError } = previewRequest;
+  const duplicate = useRows('recipes').find(
+    (recipe) => recipe.source_url === preview?.source_url && recipe.id !== recipeId && isLive(recipe),
+  );
   useSlowCallOverlay(saveRequest.isPending);
 
   async function savePreview(fields: RecipeFields, image: string | null): Promise<boolean> {
@@ -49,7 +54,9 @@ export default function RecipeImportScreen({ route }: StaticScreenProps<{ url?: 
         photoSource={preview.image ? { uri: `data:image/jpeg;base64,${preview.image}` } : undefined}
         saveError={saveRequest.error ? describeError(saveRequest.error) : undefined}
         onSave={(fields, isPhotoRemoved) => savePreview(fields, isPhotoRemoved ? null : preview.image)}
-      />
+      >
+        {duplicate && <Notice tone="warning" message={t('recipes.import.alreadySaved', { title: duplicate.title })} />}
+      </RecipeForm>
     );
   }
   if (previewError instanceof DomainError && previewError.status === 422) {

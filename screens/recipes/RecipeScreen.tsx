@@ -99,7 +99,7 @@ export default function RecipeScreen({ route }: StaticScreenProps<{ recipeId: st
   );
 
   return (
-    <Screen emoji="🍽️" title={t('recipes.detail.title')} action={editButton}>
+    <Screen emoji="🍳" title={t('recipes.detail.title')} action={editButton}>
       {recipe ? (
         <RecipeDetails recipe={recipe} />
       ) : (

@@ -44,7 +44,7 @@ export default function RecipesScreen() {
     );
 
   return (
-    <Screen emoji="🍽️" title={t('recipes.title')}>
+    <Screen emoji="🍳" title={t('recipes.title')}>
       <Toolbar>
         <SearchField
           label={t('recipes.search')}

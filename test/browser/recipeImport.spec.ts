@@ -1,4 +1,5 @@
 import { SAMPLE_SITE_URL } from '../../dev/samples/sampleSite';
+import { buildInsert } from '../support/ops';
 import { buildImports } from '../support/recipes';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/flows';
@@ -35,6 +36,14 @@ test('an edited preview is saved with its photo, and the phone talks only to our
   await expect(phone.getButton('Monday soup').locator('img')).toHaveJSProperty('naturalWidth', 960);
   expect(await readImports(family.owner)).toMatchObject({ soups: [{ servings: 4, imported: true }], importCount: 1 });
   expect([...origins]).toEqual([phone.network.url]);
+});
+
+test('the preview of a link that is already saved says so', async ({ family, openPhone }) => {
+  await family.owner.applyOps([buildInsert('recipes', { title: 'Monday soup', source_url: SOUP_URL })]);
+  const phone = await openPhone({ user: family.owner });
+  await importLink(phone, SOUP_URL);
+
+  await expect(phone.getText(/^You already saved this link as “Monday soup”/)).toBeVisible();
 });
 
 test('the recipe saves without its image when the upload fails', async ({ family, openPhone }) => {
