@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { partition, sortBy } from 'es-toolkit';
+import { isSubset, partition, sortBy } from 'es-toolkit';
 
 import { addMs, pickEarlier, pickLater } from '../time/timestamps';
 import { addDaysToDate, getDateInZone, getInstantInZone } from './dates';
@@ -60,7 +60,30 @@ function listSlots(busyTimes: EventTimes[], window: TimeWindow, durationMs: numb
   return slots;
 }
 
-/** The first slots in which the members are all free. Members whom no shared calendar is about are ignored. */
+function listBusyOccurrences(events: CalendarEvent[], window: TimeWindow, timeZone: string) {
+  return listOccurrences(
+    events.filter((event) => event.is_busy && !event.all_day),
+    window,
+    timeZone,
+  );
+}
+
+/** The events of `memberIds` that overlap `slot`. */
+export function listConflictingEvents(
+  slot: EventTimes,
+  memberIds: string[],
+  { events, timeZone }: Pick<SearchEnvironment, 'events' | 'timeZone'>,
+): CalendarEvent[] {
+  const memberEvents = events.filter((event) => event.member_ids.some((id) => memberIds.includes(id)));
+  return listBusyOccurrences(memberEvents, { from: slot.start_at, to: slot.end_at }, timeZone).map(
+    ({ event }) => event,
+  );
+}
+
+/**
+ * The first slots in which the members are all free. Members whom no shared calendar is about are ignored, but an event
+ * for all of the members always blocks, so that a slot which was just booked is not offered again.
+ */
 export function findFreeSlots(search: SlotSearch, { events, sources, timeZone, now }: SearchEnvironment) {
   const [checkedMemberIds, ignoredMemberIds] = partition(search.memberIds, (memberId) =>
     sources.some((source) => source.shared && source.member_ids.includes(memberId)),
@@ -70,9 +93,10 @@ export function findFreeSlots(search: SlotSearch, { events, sources, timeZone, n
     // Connected calendars are unknown past the sync window, not free.
     to: pickEarlier(getSyncWindow(now).to, getInstantInZone(search.lastDate, DAY_END_TIME, timeZone)),
   };
-  const blockingEvents = events.filter(
-    (event) => event.is_busy && !event.all_day && involvesAnyMember(event.member_ids, checkedMemberIds),
+  const isForAllMembers = (event: CalendarEvent) => isSubset(event.member_ids, search.memberIds);
+  const checkedEvents = events.filter(
+    (event) => involvesAnyMember(event.member_ids, checkedMemberIds) || isForAllMembers(event),
   );
-  const busyTimes = listOccurrences(blockingEvents, window, timeZone);
+  const busyTimes = listBusyOccurrences(checkedEvents, window, timeZone);
   return { slots: listSlots(busyTimes, window, search.durationMin * millisecondsInMinute, timeZone), ignoredMemberIds };
 }

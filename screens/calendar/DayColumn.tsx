@@ -75,6 +75,7 @@ export function DayColumn({
       ))}
       {date === getLocalDate(now) && (
         <View
+          accessible
           role="img"
           aria-label={t('calendar.nowLabel', { time: formatTime(now) })}
           style={[styles.nowLine, { top: getMinuteOfDay(now) * minuteHeight }]}

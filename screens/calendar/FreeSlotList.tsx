@@ -8,9 +8,16 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { getUtcDate } from '../../domain/calendars/dates';
 import { involvesAnyMember } from '../../domain/calendars/entries';
-import { DAY_END_TIME, DAY_START_TIME, findFreeSlots, type SlotSearch } from '../../domain/calendars/freeSlots';
+import {
+  DAY_END_TIME,
+  DAY_START_TIME,
+  findFreeSlots,
+  listConflictingEvents,
+  type SlotSearch,
+} from '../../domain/calendars/freeSlots';
 import { isSourceStale } from '../../domain/calendars/syncStatus';
 import { getSyncWindow } from '../../domain/calendars/timeWindow';
+import type { EventTimes } from '../../domain/calendars/types';
 import { useCalendarRows } from '../../hooks/useCalendarRows';
 import { describeHomeTime, formatPeople, formatTimeRange } from '../../lib/calendars/formatEvents';
 import { formatDay, formatTime } from '../../lib/format/dates';
@@ -27,6 +34,12 @@ export function FreeSlotList({ search, now }: { search: SlotSearch; now: string 
     .map((source) => source.name);
   const isTooFarAhead = search.firstDate >= getUtcDate(getSyncWindow(now).to);
   const [start, end] = [DAY_START_TIME, DAY_END_TIME].map((time) => formatTime(`${search.firstDate}T${time}`));
+
+  function describeSlot(slot: EventTimes): string {
+    const titles = listConflictingEvents(slot, ignoredMemberIds, rows).map(({ title }) => title || t('calendar.busy'));
+    const conflict = titles.length > 0 && t('calendar.findTime.clash', { titles: formatList(titles) });
+    return [formatDay(slot.start_at, now), describeHomeTime(slot, rows.timeZone), conflict].filter(Boolean).join(' · ');
+  }
 
   return (
     <>
@@ -50,9 +63,7 @@ export function FreeSlotList({ search, now }: { search: SlotSearch; now: string 
           <ListRow
             key={slot.start_at}
             title={formatTimeRange(slot)}
-            subtitle={[formatDay(slot.start_at, now), describeHomeTime(slot, rows.timeZone)]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={describeSlot(slot)}
             onPress={() => navigation.navigate('EventEditor', { draft: { ...slot, member_ids: search.memberIds } })}
           />
         ))}
