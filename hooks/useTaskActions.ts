@@ -5,8 +5,10 @@ import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { Member } from '../domain/households/types';
 import type { OpDraft } from '../domain/sync/protocol';
+import { requireRow } from '../domain/sync/rowStore';
 import { findOccurrenceCompletion } from '../domain/tasks/completionOps';
 import { buildCompletionDraft, buildSkipDraft, buildSnoozeDraft } from '../domain/tasks/drafts';
+import { findNextDueAt } from '../domain/tasks/schedule';
 import type { CompletionDetails, TaskFields } from '../domain/tasks/schemas';
 import type { Task, TaskCompletion } from '../domain/tasks/types';
 import { addMs } from '../domain/time/timestamps';
@@ -18,7 +20,8 @@ import { useCommit } from './useCommit';
 export function useTaskActions() {
   const commit = useCommit();
   const { createId } = useServices();
-  const { rows } = useHouseholdSession().client.replica;
+  const { client, householdId, memberId } = useHouseholdSession();
+  const { rows } = client.replica;
   const { t } = useTranslation();
 
   return useMemo(() => {
@@ -47,11 +50,24 @@ export function useTaskActions() {
       return commit([{ table: 'task_completions', op: 'delete', payload: { id } }], message);
     }
 
+    function describeNewTask({ assignee_id: assigneeId }: TaskFields): string {
+      const assignee = assigneeId === memberId ? undefined : rows.getValue().get('members', assigneeId);
+      return assignee ? t('tasks.toast.addedFor', { name: assignee.display_name }) : t('tasks.toast.added');
+    }
+
+    function describeCompletion({ title, ...task }: Task, completedAt = new Date().toISOString()): string {
+      const { time_zone: timeZone } = requireRow(rows.getValue(), 'households', householdId);
+      const nextDueAt = findNextDueAt(task, completedAt, timeZone);
+      return nextDueAt
+        ? t('tasks.toast.completedRepeat', { title, when: formatDayAndTimeInSentence(nextDueAt, new Date()) })
+        : t('tasks.toast.completed', { title });
+    }
+
     return {
       createTask(fields: TaskFields, lastDoneAt: string | null) {
         const payload = { ...fields, id: createId() };
         const history = lastDoneAt ? [buildHistoryDraft(payload, lastDoneAt)] : [];
-        return commit([{ table: 'tasks', op: 'insert', payload }, ...history], t('tasks.toast.added'));
+        return commit([{ table: 'tasks', op: 'insert', payload }, ...history], describeNewTask(fields));
       },
 
       editTask: (task: Task, changes: Partial<TaskFields>) => updateTask(task, changes, t('tasks.toast.saved')),
@@ -64,7 +80,7 @@ export function useTaskActions() {
 
       completeTask(task: Task, details?: CompletionDetails) {
         const draft = buildCompletionDraft(createId(), task, { ...getDefaultCredit(task.assignee_id), ...details });
-        return commit([draft], t('tasks.toast.completed', { title: task.title }));
+        return commit([draft], describeCompletion(task, details?.completed_at));
       },
 
       reopenTask(task: Task, occurrenceDueAt = task.due_at) {
@@ -93,5 +109,5 @@ export function useTaskActions() {
 
       deleteHistoryEntry: (completion: TaskCompletion) => deleteCompletion(completion, t('maintenance.entry.deleted')),
     };
-  }, [commit, createId, rows, t]);
+  }, [commit, createId, householdId, memberId, rows, t]);
 }

@@ -1,8 +1,10 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { MAX_TIMESTAMP } from '../time/timestamps';
+import type { RowReader } from '../sync/rowStore';
+import { MAX_TIMESTAMP, pickLater } from '../time/timestamps';
 import { getDayStart } from '../time/wallClock';
 import { groupTasksByDate } from './grouping';
+import { buildLatestCriteria } from './retention';
 import type { Task, TaskCompletion } from './types';
 
 /** One occurrence in a member's day. */
@@ -17,7 +19,16 @@ function buildItem(task: Task, dueAt: string | null, completion?: TaskCompletion
   return { key: `${task.id}/${dueAt}`, task, dueAt, completion };
 }
 
-/** What a member can do now, and what they did today. Ticking an item changes neither its key nor its index. */
+/** A member's open tasks that are overdue, due today, without a date, or snoozed until later today. */
+export function listDayTasks(tasks: Task[], memberId: string, now: string, timeZone: string): Task[] {
+  const ownTasks = tasks.filter((task) => task.assignee_id === memberId);
+  const { overdue, today, undated, snoozed } = groupTasksByDate(ownTasks, now, timeZone);
+  const tomorrow = getDayStart(now, timeZone, 1);
+  const returningTasks = snoozed.filter((task) => pickLater(task.snoozed_until ?? '', task.due_at ?? '') < tomorrow);
+  return [...overdue, ...today, ...undated, ...returningTasks];
+}
+
+/** What a member has to do today, and what they did today. Ticking an item changes neither its key nor its index. */
 export function listDayItems(
   tasks: Task[],
   completions: TaskCompletion[],
@@ -32,9 +43,14 @@ export function listDayItems(
       const task = tasks.find(({ id }) => id === completion.task_id);
       return task ? [buildItem(task, completion.occurrence_due_at, completion)] : [];
     });
-  const ownTasks = tasks.filter((task) => task.assignee_id === memberId);
-  const { overdue, today, undated } = groupTasksByDate(ownTasks, now, timeZone);
-  const openItems = [...overdue, ...today, ...undated].map((task) => buildItem(task, task.due_at));
+  const openItems = listDayTasks(tasks, memberId, now, timeZone).map((task) => buildItem(task, task.due_at));
   const items = uniqBy([...doneItems, ...openItems], ({ key }) => key);
   return sortBy(items, [({ dueAt }) => dueAt ?? MAX_TIMESTAMP, 'key']);
+}
+
+/** Whether a repeat was done today and is next due on a later day, so that another tick is probably a mistake. */
+export function isDoneForToday(reader: RowReader, task: Task, now: string, timeZone: string): boolean {
+  if (task.recurrence_rule === null || (task.due_at ?? '') < getDayStart(now, timeZone, 1)) return false;
+  const [latest] = reader.find('task_completions', buildLatestCriteria(task.id));
+  return latest !== undefined && latest.completed_at >= getDayStart(now, timeZone);
 }

@@ -8,15 +8,17 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { layout } from '../../constants/layout';
+import { listDayTasks } from '../../domain/tasks/memberDay';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { useNow } from '../../hooks/useNow';
 import { useTasks } from '../../hooks/useTasks';
+import { getDeviceTimeZone } from '../../lib/device/locale';
 import { TaskCard } from '../tasks/TaskCard';
 import { buildDateSections } from '../tasks/taskSections';
 
 const MAX_SHOWN_TASK_COUNT = 3;
 
-/** The signed-in member's tasks that are overdue, due today or without a date. */
+/** The signed-in member's tasks for today. */
 export function MyDay() {
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -24,13 +26,7 @@ export function MyDay() {
   const tasks = useTasks();
   const now = useNow();
   const sections = useMemo(
-    () =>
-      buildDateSections(
-        tasks.filter((task) => task.assignee_id === memberId),
-        now,
-        t,
-        ['overdue', 'today', 'undated'],
-      ),
+    () => buildDateSections(listDayTasks(tasks, memberId, now, getDeviceTimeZone()), now, t),
     [tasks, memberId, now, t],
   );
   const openTasks = () => navigation.navigate('Tabs', { screen: 'Tasks' });

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { spacing } from '../../constants/theme';
 
 const DUE_SOON_DAY_COUNT = 7;
+const DUE_SOON_FRACTION = 1 / 3;
 const AVERAGE_DAYS_IN_MONTH = 30.44;
 
 function describeDaysUntilDue(dayCount: number, t: TFunction): string {
@@ -23,7 +24,8 @@ export function DueProgress({ startAt, dueAt, now }: { startAt: string; dueAt: s
   const remainingDayCount = differenceInCalendarDays(dueAt, now);
   const totalDayCount = Math.max(1, differenceInCalendarDays(dueAt, startAt));
   const label = describeDaysUntilDue(remainingDayCount, t);
-  const color = remainingDayCount <= DUE_SOON_DAY_COUNT ? 'warningText' : 'successText';
+  const isDueSoon = remainingDayCount <= Math.min(DUE_SOON_DAY_COUNT, totalDayCount * DUE_SOON_FRACTION);
+  const color = isDueSoon ? 'warningText' : 'successText';
   return (
     <View style={styles.progress}>
       <AppText aria-hidden variant="tag" color={color}>

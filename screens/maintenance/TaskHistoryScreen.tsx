@@ -36,7 +36,7 @@ function HistoryActions({ task }: { task: Task }) {
           icon="checkmark"
           label={t('maintenance.history.markDone')}
           isDisabled={isCompleting}
-          onPress={completeWithFeedback}
+          onPress={() => void completeWithFeedback()}
         />
       )}
       {isAdult(member) && (

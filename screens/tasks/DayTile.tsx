@@ -35,7 +35,7 @@ export function DayTile({ item: { task, dueAt, completion }, member, now }: DayT
 
   function toggleCompletion() {
     if (isDone) void reopenTask(task, dueAt);
-    else completeWithFeedback(isAdult(member) ? {} : { completed_by: member.id });
+    else void completeWithFeedback(isAdult(member) ? {} : { completed_by: member.id });
   }
 
   return (

@@ -52,7 +52,7 @@ export const TaskCard = memo(function TaskCard({ task, now, isCompact }: TaskCar
 
   function toggleCompletion() {
     if (isDone) void reopenTask(task);
-    else completeWithFeedback();
+    else void completeWithFeedback();
   }
 
   const card = (

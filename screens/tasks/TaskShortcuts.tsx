@@ -16,9 +16,8 @@ export function TaskShortcuts({ task, isDisabled }: { task: Task; isDisabled?: b
   const { anchorRef, isCompleting, completeWithFeedback } = useCompleteTask(task);
   const canComplete = canChangeStatus(useCurrentMember(), task) && task.status !== 'done';
 
-  function completeAndClose() {
-    completeWithFeedback();
-    navigation.goBack();
+  async function completeAndClose() {
+    if (await completeWithFeedback()) navigation.goBack();
   }
 
   return (
@@ -29,7 +28,7 @@ export function TaskShortcuts({ task, isDisabled }: { task: Task; isDisabled?: b
           icon="checkmark"
           label={t('maintenance.history.markDone')}
           isDisabled={isDisabled || isCompleting}
-          onPress={completeAndClose}
+          onPress={() => void completeAndClose()}
           style={styles.button}
         />
       )}

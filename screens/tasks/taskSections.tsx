@@ -27,22 +27,15 @@ const DATE_GROUP_STYLES: Record<DateGroup, { emoji: string; tone: Tone }> = {
   done: { emoji: '🎉', tone: 'neutral' },
 };
 
-export function buildDateSections(
-  tasks: Task[],
-  now: string,
-  t: TFunction,
-  shownGroups: readonly DateGroup[] = DATE_GROUPS,
-): TaskSection[] {
+export function buildDateSections(tasks: Task[], now: string, t: TFunction): TaskSection[] {
   const groups = groupTasksByDate(tasks, now, getDeviceTimeZone());
-  return shownGroups
-    .filter((group) => groups[group].length > 0)
-    .map((group) => ({
-      key: group,
-      title: t(`tasks.groups.${group}`),
-      leading: <Emoji symbol={DATE_GROUP_STYLES[group].emoji} size={16} />,
-      tone: DATE_GROUP_STYLES[group].tone,
-      tasks: groups[group],
-    }));
+  return DATE_GROUPS.filter((group) => groups[group].length > 0).map((group) => ({
+    key: group,
+    title: t(`tasks.groups.${group}`),
+    leading: <Emoji symbol={DATE_GROUP_STYLES[group].emoji} size={16} />,
+    tone: DATE_GROUP_STYLES[group].tone,
+    tasks: groups[group],
+  }));
 }
 
 export function buildPersonSections(tasks: Task[], members: Member[]): TaskSection[] {

@@ -1,4 +1,4 @@
-import { buildCompletion, buildInsert, buildTask } from '../support/ops';
+import { buildCompletion, buildInsert, buildTask, buildUpdate } from '../support/ops';
 import { parseNewYorkTime } from '../support/time';
 import { expect, test } from './support/fixtures';
 
@@ -266,4 +266,37 @@ test("a new household's Home leads through the first steps", async ({ openPhone 
 
   await expect(phone.getText('2 of 5 done')).toBeVisible();
   await expect(phone.getButton(/^Set your first task/)).toHaveCount(0);
+});
+
+test.describe('a repeat that was done today', () => {
+  test('names its next date', async () => {
+    await owner.applyOps([buildTask(owner, DAILY)]);
+    const phone = await openTasks(owner);
+    await getCheckbox(phone, TITLE).click();
+
+    await expect(phone.page.getByRole('status')).toContainText('Next due: tomorrow, 8:00 PM');
+  });
+
+  test('is completed again only after a confirmation', async () => {
+    const task = buildTask(owner, DAILY);
+    await owner.applyOps([task, buildCompletion(task.payload)].map((op) => ({ ...op, created_at: MONDAY_NOON })));
+    const phone = await openTasks(owner);
+    await getCheckbox(phone, TITLE).click();
+    await phone.getButton('Cancel').click();
+    await getCheckbox(phone, TITLE).click();
+    await phone.getButton('Tick it off').click();
+
+    await expect.poll(readTasks).toMatchObject([{ due_at: parseNewYorkTime('03-03 20:00') }]);
+  });
+});
+
+test('Home keeps a task that is undated or snoozed until later today', async ({ openPhone }) => {
+  const tasks = ['Undated', 'Back tonight', 'Back tomorrow'].map((title) => buildTask(owner, { title }));
+  const buildSnooze = ({ payload }, time) =>
+    buildUpdate('tasks', payload.id, { status: 'snoozed', snoozed_until: parseNewYorkTime(time) });
+  await owner.applyOps([...tasks, buildSnooze(tasks[1], '03-01 19:00'), buildSnooze(tasks[2], '03-02 09:00')]);
+  const phone = await openPhone({ user: owner, time: MONDAY_NOON });
+
+  await expect(phone.getText(/^(Undated|Back \w+)$/)).toHaveText(['Undated', 'Back tonight']);
+  await expect(phone.getText('2 to do')).toBeVisible();
 });
