@@ -9,10 +9,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useIsMotionReduced } from './components/useIsMotionReduced';
 import { lightColors } from './constants/theme';
 import { ServicesContext } from './contexts/ServicesContext';
-import { useObservable } from './hooks/useObservable';
-import { reducedMotion } from './lib/device/reducedMotion';
 import { reportError } from './lib/reportError';
 import type { Services } from './lib/services';
 import { PreferencesGate } from './navigation/PreferencesGate';
@@ -27,7 +26,7 @@ function AppCrash({ resetErrorBoundary }: FallbackProps) {
 /** Reanimated reads the reduced-motion setting only at launch. This passes it a later change. */
 function ReducedMotionOverride() {
   const wasMotionReducedAtLaunch = useReducedMotion();
-  const isMotionReduced = useObservable(reducedMotion);
+  const isMotionReduced = useIsMotionReduced();
   if (isMotionReduced === wasMotionReducedAtLaunch) return null;
   return <ReducedMotionConfig mode={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never} />;
 }

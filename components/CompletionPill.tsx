@@ -1,10 +1,10 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming, Easing } from 'react-native-reanimated';
 
 import { radii, spacing } from '../constants/theme';
-import { reducedMotion } from '../lib/device/reducedMotion';
 import { pickTextColor } from './contrast';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 export const COMPLETION_FEEDBACK_MS = 800;
 
@@ -19,7 +19,7 @@ const RISE_DISTANCE = 56;
 
 /** Pops above a ticked task, rises and fades. With reduced motion it stays still. The toast announces the same. */
 export function CompletionPill({ label, color, top }: CompletionPillProps) {
-  const isMotionReduced = useSyncExternalStore(reducedMotion.subscribe, reducedMotion.getValue);
+  const isMotionReduced = useIsMotionReduced();
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.1, 0.7, 1], [0, 1, 1, 0]),

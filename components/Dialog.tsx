@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../constants/layout';
 import { spacing, type Colors } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
-import { reducedMotion } from '../lib/device/reducedMotion';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 export interface DialogContent<Value> {
   title: string;
@@ -29,7 +28,7 @@ export function Dialog<Value>({ title, message, choices, cancelLabel, isDestruct
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useSyncExternalStore(reducedMotion.subscribe, reducedMotion.getValue);
+  const isMotionReduced = useIsMotionReduced();
   const isStacked = choices.length > 1;
   const choiceVariant = isStacked ? 'tinted' : 'primary';
   const cancelButton = (

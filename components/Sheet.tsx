@@ -2,7 +2,6 @@ import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../constants/layout';
@@ -12,6 +11,7 @@ import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 import { useToastPosition } from './toastPosition';
 import { Touchable } from './Touchable';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 export interface SheetProps {
   title: string;
@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const bodyRef = useRef<View>(null);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   // At the bottom, the toast's Undo would cover Save.
   useToastPosition('top');

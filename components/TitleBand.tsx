@@ -48,6 +48,7 @@ function createStyles(colors: Colors) {
       alignItems: 'center',
       minHeight: 52,
       paddingHorizontal: spacing.sm,
+      paddingVertical: spacing.xs,
     },
     side: { flexDirection: 'row', flexGrow: 1, flexBasis: MIN_TOUCH_SIZE },
     trailing: { justifyContent: 'flex-end' },

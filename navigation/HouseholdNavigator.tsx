@@ -7,15 +7,14 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
+import { useIsMotionReduced } from '../components/useIsMotionReduced';
 import { TickEffectsProvider } from '../contexts/TickEffectsContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useDeviceCalendarLifecycle } from '../hooks/useDeviceCalendars';
 import type { LinkedValue } from '../hooks/useLinkedValue';
-import { useObservable } from '../hooks/useObservable';
 import { useRowSelector } from '../hooks/useRows';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
-import { reducedMotion } from '../lib/device/reducedMotion';
 import FirstSyncScreen from '../screens/onboarding/FirstSyncScreen';
 import { ReminderEffects } from './ReminderEffects';
 import { rootStack } from './routes';
@@ -23,7 +22,7 @@ import { REDUCED_MOTION_OPTIONS } from './screenOptions';
 
 const Navigation = createStaticNavigation(
   rootStack.with(function RootNavigator({ Navigator }) {
-    return <Navigator screenOptions={useObservable(reducedMotion) ? REDUCED_MOTION_OPTIONS : undefined} />;
+    return <Navigator screenOptions={useIsMotionReduced() ? REDUCED_MOTION_OPTIONS : undefined} />;
   }),
 );
 

@@ -15,7 +15,7 @@ export function CardTile({ card, onPress }: { card: LoyaltyCard; onPress(): void
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const textStyle = { color: pickTextColor(card.color) };
-  const suffix = [...card.number.trim()].slice(-SUFFIX_LENGTH).join('');
+  const suffix = [...card.number.replace(/[\s-]/g, '')].slice(-SUFFIX_LENGTH).join('');
   return (
     <Touchable
       aria-label={t('cards.tileLabel', { store: card.store_name, suffix })}
