@@ -25,7 +25,7 @@ export function AddressForm({ kind, initialValue, onCodeSent }: AddressFormProps
   const request = useRequestCode();
   const submit = handleSubmit(({ value }) => {
     const address = { [kind]: value };
-    request.mutate(address, { onSuccess: () => onCodeSent(address) });
+    if (!request.isPending) request.mutate(address, { onSuccess: () => onCodeSent(address) });
   });
 
   return (

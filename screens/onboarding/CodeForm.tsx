@@ -6,6 +6,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { LiveText } from '../../components/LiveText';
 import { RequestStatus } from '../../components/RequestStatus';
 import { codeEntrySchema, formatSignInAddress } from '../../domain/accounts/schemas';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRequestCode, useVerifyCode, type CodeChallenge } from '../../hooks/useSignIn';
 import { codeInputStyle } from './OnboardingFrame';
@@ -20,8 +21,11 @@ export function CodeForm({ challenge, onBack }: CodeFormProps) {
   const { control, handleSubmit, reset } = useSchemaForm(codeEntrySchema, { code: '' });
   const verification = useVerifyCode(challenge);
   const resend = useRequestCode();
-  const submit = handleSubmit(({ code }) => verification.mutate(code));
+  const submit = handleSubmit(({ code }) => {
+    if (!verification.isPending) verification.mutate(code);
+  });
   const introKey = challenge.googleIdToken ? 'onboarding.code.confirmGoogle' : 'onboarding.code.sent';
+  useHardwareBack(onBack);
 
   function resendCode() {
     verification.reset();

@@ -23,7 +23,9 @@ export function CreateOrJoinForm({ inviteCode }: { inviteCode: string | null }) 
     defaultValues,
   );
   const request = useEnterHousehold(isJoining ? '/invites/accept' : '/households');
-  const submit = handleSubmit((values) => request.mutate(values));
+  const submit = handleSubmit((values) => {
+    if (!request.isPending) request.mutate(values);
+  });
 
   function handleModeChange(newMode: typeof mode) {
     request.reset();

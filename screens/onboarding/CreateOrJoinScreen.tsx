@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useSession } from '../../contexts/SessionContext';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useSessionManager } from '../../hooks/useSessionManager';
 import { DeleteAccountForm } from '../privacy/DeleteAccountForm';
 import { CreateOrJoinForm } from './CreateOrJoinForm';
@@ -14,6 +15,8 @@ export default function CreateOrJoinScreen({ inviteCode }: { inviteCode: string 
   const sessionManager = useSessionManager();
   const { hasLostHousehold } = useSession();
   const [isDeletingAccount, setIsDeletingAccount] = useState(false);
+  const cancelDeletion = () => setIsDeletingAccount(false);
+  useHardwareBack(isDeletingAccount ? cancelDeletion : undefined);
 
   if (isDeletingAccount) {
     return (
@@ -23,7 +26,7 @@ export default function CreateOrJoinScreen({ inviteCode }: { inviteCode: string 
         footerLinks={[]}
       >
         <DeleteAccountForm />
-        <Button variant="link" label={t('common.cancel')} onPress={() => setIsDeletingAccount(false)} />
+        <Button variant="link" label={t('common.cancel')} onPress={cancelDeletion} />
       </OnboardingFrame>
     );
   }

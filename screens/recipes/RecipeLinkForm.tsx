@@ -17,7 +17,10 @@ interface RecipeLinkFormProps {
 export function RecipeLinkForm({ initialUrl, request, onSubmit, onClose }: RecipeLinkFormProps) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useSchemaForm(importRequestSchema, { url: initialUrl });
-  const submitLink = () => void handleSubmit(({ url }) => onSubmit(url))();
+
+  function submitLink() {
+    if (!request.isPending) void handleSubmit(({ url }) => onSubmit(url))();
+  }
 
   return (
     <Sheet
