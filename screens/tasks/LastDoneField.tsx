@@ -10,10 +10,9 @@ import { DateTimeField } from '../../components/DateTimeField';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../constants/layout';
-import { findNextDueAt } from '../../domain/tasks/schedule';
 import { useHousehold } from '../../hooks/useHousehold';
 import { formatDayInSentence } from '../../lib/format/dates';
-import { getDueAtInDays, type TaskFormControl } from './taskFormValues';
+import { getDueAtAfter, getDueAtInDays, type TaskFormControl } from './taskFormValues';
 
 /** When a new job was last done. That starts its history, and makes it due one interval later. */
 export function LastDoneField({ control }: { control: TaskFormControl }) {
@@ -29,11 +28,7 @@ export function LastDoneField({ control }: { control: TaskFormControl }) {
 
   function handleChange(doneAt: string) {
     setLastDoneAt(doneAt);
-    const nextDueAt = findNextDueAt(
-      { due_at: doneAt, recurrence_rule: rule, recurrence_anchor_at: null },
-      doneAt,
-      timeZone,
-    );
+    const nextDueAt = getDueAtAfter(doneAt, rule, timeZone);
     if (nextDueAt) setDueAt(nextDueAt);
   }
 

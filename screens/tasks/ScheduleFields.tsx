@@ -1,7 +1,7 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { uniq } from 'es-toolkit';
 import type { TFunction } from 'i18next';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { layout } from '../../constants/layout';
 import { startSchedule } from '../../domain/tasks/schedule';
 import { useHousehold } from '../../hooks/useHousehold';
 import { formatDayAndTimeInSentence, formatHomeTime } from '../../lib/format/dates';
-import { getDueAtInDays, type TaskFormControl } from './taskFormValues';
+import { getDueAtAfter, getDueAtInDays, type TaskFormControl } from './taskFormValues';
 
 const REMIND_OFFSETS_MIN = [null, 0, 5, 30, minutesInHour, minutesInDay];
 const DAY_OFFSETS = { today: 0, tomorrow: 1, nextWeek: 7 };
@@ -46,6 +46,7 @@ export function ScheduleFields({ control }: { control: TaskFormControl }) {
     name: 'remind_offset_min',
   }).field;
   const { value: rule, onChange: setRule } = useController({ control, name: 'recurrence_rule' }).field;
+  const lastDoneAt = useWatch({ control, name: 'last_done_at' });
 
   function addDueDate(dayOffset: number) {
     setDueAt(getDueAtInDays(dayOffset));
@@ -59,6 +60,8 @@ export function ScheduleFields({ control }: { control: TaskFormControl }) {
   function handleRuleChange(newRule: string | null) {
     if (newRule !== null && dueAt === null) addDueDate(DAY_OFFSETS.today);
     setRule(newRule);
+    const nextDueAt = lastDoneAt && getDueAtAfter(lastDoneAt, newRule, homeTimeZone);
+    if (nextDueAt) setDueAt(nextDueAt);
   }
 
   return (

@@ -6,6 +6,7 @@ import type { z } from 'zod';
 
 import { timestampSchema } from '../../domain/input/schemas';
 import { getDefaultDueAt } from '../../domain/tasks/defaultDueAt';
+import { findNextDueAt } from '../../domain/tasks/schedule';
 import { taskFieldsSchema } from '../../domain/tasks/schemas';
 import { getTemplateFields, type TemplateId } from '../../domain/tasks/templates';
 import { toWallClock } from '../../domain/time/wallClock';
@@ -32,6 +33,11 @@ export function getDueAtInDays(dayOffset: number): string {
   const now = new Date().toISOString();
   const timeZone = getDeviceTimeZone();
   return getDefaultDueAt(addDays(toWallClock(now, timeZone), dayOffset), now, timeZone);
+}
+
+/** One interval of `rule` after `doneAt`. Null without a rule. */
+export function getDueAtAfter(doneAt: string, rule: string | null, timeZone: string): string | null {
+  return findNextDueAt({ due_at: doneAt, recurrence_rule: rule, recurrence_anchor_at: null }, doneAt, timeZone);
 }
 
 export function buildNewTaskValues(

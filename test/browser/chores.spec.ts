@@ -190,6 +190,15 @@ test.describe('upkeep', () => {
     );
   });
 
+  test('changing the interval moves the due date that follows from the last done date', async () => {
+    await phone.getButton(/^Upkeep ideas/).click();
+    await phone.getButton(/^Change the furnace filter/).click();
+    await phone.getButton('Add the date').click();
+    await phone.chooseOption('Weekly');
+
+    await expect(phone.getText('Next due: Sun, Mar 7')).toBeVisible();
+  });
+
   test('a note on a completion shows on the job', async () => {
     await openJob();
     await phone.getButton('Mark as done').click();
