@@ -1,8 +1,7 @@
 import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
-
-import { getChromiumLaunchOptions } from './dev/webBuild';
+import { getChromiumLaunchOptions } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',

@@ -14,7 +14,6 @@ interface ChipProps {
   accessibilityLabel?: string;
   leading?: ReactNode;
   isSelected?: boolean;
-  isDisabled?: boolean;
   /** A square for a short label, so that seven fit in a row. */
   isCompact?: boolean;
 }
@@ -26,7 +25,6 @@ export function Chip({
   accessibilityLabel,
   leading,
   isSelected = false,
-  isDisabled,
   isCompact,
 }: ChipProps) {
   const styles = useStyles(createStyles);
@@ -35,7 +33,6 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}
     >

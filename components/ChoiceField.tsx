@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,17 +18,10 @@ interface ChoiceFieldProps<Value, Selection> extends FieldProps {
   choices: Choice<Value>[];
   value: Selection;
   onChange(value: Selection): void;
-  isDisabled?: boolean;
 }
 
 /** Picks exactly one of a few choices. */
-export function ChoiceField<Value>({
-  choices,
-  value,
-  onChange,
-  isDisabled,
-  ...fieldProps
-}: ChoiceFieldProps<Value, Value>) {
+export function ChoiceField<Value>({ choices, value, onChange, ...fieldProps }: ChoiceFieldProps<Value, Value>) {
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={layout.wrappingRow}>
@@ -37,7 +31,6 @@ export function ChoiceField<Value>({
             {...chipProps}
             role="radio"
             isSelected={choiceValue === value}
-            isDisabled={isDisabled}
             onPress={() => onChange(choiceValue)}
           />
         ))}
@@ -47,19 +40,7 @@ export function ChoiceField<Value>({
 }
 
 /** Picks any number of choices. `value` keeps the order in which they were picked. */
-export function MultiChoiceField<Value>({
-  choices,
-  value,
-  onChange,
-  isDisabled,
-  ...fieldProps
-}: ChoiceFieldProps<Value, Value[]>) {
-  function toggleChoice(choiceValue: Value) {
-    onChange(
-      value.includes(choiceValue) ? value.filter((selected) => selected !== choiceValue) : [...value, choiceValue],
-    );
-  }
-
+export function MultiChoiceField<Value>({ choices, value, onChange, ...fieldProps }: ChoiceFieldProps<Value, Value[]>) {
   return (
     <Field {...fieldProps}>
       <View role="group" aria-label={fieldProps.label} style={layout.wrappingRow}>
@@ -69,8 +50,7 @@ export function MultiChoiceField<Value>({
             {...chipProps}
             role="checkbox"
             isSelected={value.includes(choiceValue)}
-            isDisabled={isDisabled}
-            onPress={() => toggleChoice(choiceValue)}
+            onPress={() => onChange(xor(value, [choiceValue]))}
           />
         ))}
       </View>

@@ -36,7 +36,7 @@ export function Dialog<Value>({ title, message, choices, cancelLabel, isDestruct
       variant="outlined"
       label={cancelLabel ?? t('common.cancel')}
       onPress={() => onAnswer(null)}
-      style={styles.button}
+      style={layout.grow}
     />
   );
   return (
@@ -62,7 +62,7 @@ export function Dialog<Value>({ title, message, choices, cancelLabel, isDestruct
                 variant={isDestructive ? 'danger' : choiceVariant}
                 label={label}
                 onPress={() => onAnswer(value)}
-                style={styles.button}
+                style={layout.grow}
               />
             ))}
             {isStacked && cancelButton}
@@ -78,6 +78,5 @@ function createStyles(colors: Colors) {
     scrim: { backgroundColor: colors.scrim },
     content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
     dialog: { ...layout.centered, maxWidth: 400, padding: 20, gap: spacing.lg },
-    button: { flexGrow: 1, maxWidth: '100%' },
   });
 }

@@ -24,7 +24,7 @@ export function ListRow({ title, subtitle, emoji, leading, trailing, isDanger, o
     <>
       {emoji ? <Emoji symbol={emoji} /> : leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={layout.grow}>
           <AppText variant="rowTitle" color={isDanger ? 'dangerText' : 'text'}>
             {title}
           </AppText>
@@ -50,5 +50,4 @@ export function ListRow({ title, subtitle, emoji, leading, trailing, isDanger, o
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: spacing.md, minHeight: 54, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   content: { ...layout.wrappingRow, flex: 1, rowGap: spacing.xs },
-  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -10,7 +10,7 @@ import { useStyles } from '../contexts/ThemeContext';
 
 const PULSE_MS = 900;
 
-/** Pulsing blocks in the shape of the rows that are on their way. */
+/** Pulsing blocks in the shape of the rows that are loading. */
 export function LoadingRows({ rowCount = 4 }: { rowCount?: number }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();

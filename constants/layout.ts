@@ -6,6 +6,8 @@ import { MAX_CONTENT_WIDTH, spacing, TOAST_MIN_HEIGHT } from './theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  /** Takes a wrapping row's free width, and never more than the row. */
+  grow: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   column: { gap: spacing.sm },

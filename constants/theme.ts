@@ -28,7 +28,6 @@ export const lightColors = {
   dangerFill: '#fef2f2',
   warningText: '#92400e',
   warningFill: '#fef3c7',
-  warningBorder: '#fcd34d',
   toastFill: '#1f2937',
   toastAction: '#ddd6fe',
   /** Scanners need black on white, in both themes. */
@@ -63,7 +62,6 @@ export const darkColors: Colors = {
   dangerFill: '#3b1d22',
   warningText: '#fbbf24',
   warningFill: '#42320f',
-  warningBorder: '#78350f',
   toastFill: '#4b5563',
   shadow: '#00000000',
 };

@@ -1,4 +1,5 @@
 import { useCallback, useReducer, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Dialog, type DialogContent } from '../components/Dialog';
@@ -24,6 +25,12 @@ export function useConfirm(): Confirm {
       (await choose({ ...content, choices: [{ value: true, label: confirmLabel }] })) ?? false,
     [choose],
   );
+}
+
+export function useConfirmDelete(): (content: { title: string; message: string }) => Promise<boolean> {
+  const confirm = useConfirm();
+  const { t } = useTranslation();
+  return (content) => confirm({ ...content, confirmLabel: t('common.delete'), isDestructive: true });
 }
 
 /**

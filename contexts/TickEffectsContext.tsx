@@ -32,10 +32,10 @@ export { useTickEffects };
 
 /** Draws the pill above every screen, because a card would clip it. */
 export function TickEffectsProvider({ children }: PropsWithChildren) {
-  const [feedback] = useState(createTickEffects);
-  const pills = useSyncExternalStore(feedback.pills.subscribe, feedback.pills.getValue);
+  const [tickEffects] = useState(createTickEffects);
+  const pills = useSyncExternalStore(tickEffects.pills.subscribe, tickEffects.pills.getValue);
   return (
-    <TickEffectsContext value={feedback}>
+    <TickEffectsContext value={tickEffects}>
       {children}
       {pills.map(({ taskId, ...pill }) => (
         <CompletionPill key={taskId} {...pill} />

@@ -2,8 +2,6 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import which from 'which';
-
 export const PROJECT_DIRECTORY = path.join(__dirname, '..');
 export const WEB_BUILD_DIRECTORY = path.join(__dirname, 'dist');
 export const EXPO_CLI_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/expo/bin/cli');
@@ -38,12 +36,4 @@ export async function runExpoCommand(args: string[], environment: Record<string,
 export async function exportWebBuild(): Promise<void> {
   if (process.env.REUSE_WEB_BUILD) return;
   await runExpoCommand(['export', '--platform', 'web', '--output-dir', 'dist', 'dev']);
-}
-
-export function getChromiumLaunchOptions() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error('Chromium was not found on PATH; set CHROMIUM_PATH to its executable');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

@@ -20,7 +20,6 @@ export function useCardActions() {
 
     editCard(card: LoyaltyCard, fields: CardFields) {
       const changes = pickChangedFields(card, fields);
-      if (Object.keys(changes).length === 0) return Promise.resolve(true);
       // Both are sent, since another phone may have changed the one that this edit kept.
       const code = changes.number || changes.format ? { number: fields.number, format: fields.format } : {};
       const payload = { ...changes, ...code, id: card.id };

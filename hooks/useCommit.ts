@@ -10,7 +10,11 @@ import { describeError } from '../lib/format/errors';
 /** With `undoMessage`, a toast shows it and offers Undo. Resolves false, after showing why, if nothing was stored. */
 export type Commit = (drafts: OpDraft[], undoMessage?: string) => Promise<boolean>;
 
-/** How screens change synced rows. One call is one user action, online or not. */
+function isEmptyUpdate({ op, payload }: OpDraft): boolean {
+  return op === 'update' && Object.keys(payload).every((field) => field === 'id');
+}
+
+/** How screens change synced rows. One call is one user action, online or not. One that changes nothing is skipped. */
 export function useCommit(): Commit {
   const session = useHouseholdSession();
   const showToast = useShowToast();
@@ -18,6 +22,7 @@ export function useCommit(): Commit {
 
   return useCallback(
     async function commit(drafts: OpDraft[], undoMessage?: string): Promise<boolean> {
+      if (drafts.every(isEmptyUpdate)) return true;
       try {
         const { undoDrafts } = await session.commit(drafts);
         const action = { label: t('common.undo'), onPress: () => void commit(undoDrafts) };

@@ -20,8 +20,7 @@ export function useRecipeActions() {
       return commit([{ table: 'recipes', op: 'insert', payload }], t('recipes.toasts.saved'));
     },
 
-    async editRecipe({ id }: Recipe, changes: Partial<RecipeFields & Pick<Recipe, 'image_id'>>) {
-      if (Object.keys(changes).length === 0) return true;
+    editRecipe({ id }: Recipe, changes: Partial<RecipeFields & Pick<Recipe, 'image_id'>>) {
       return commit([{ table: 'recipes', op: 'update', payload: { ...changes, id } }], t('recipes.toasts.saved'));
     },
 

@@ -70,7 +70,6 @@ export function useShoppingActions() {
       },
 
       editItem({ id }: ShoppingItem, changes: Partial<ItemFields>) {
-        if (Object.keys(changes).length === 0) return Promise.resolve(true);
         return commit([{ table, op: 'update', payload: { ...changes, id } }], t('shopping.toast.saved'));
       },
 
@@ -80,7 +79,6 @@ export function useShoppingActions() {
 
       clearDoneItems() {
         const items = rows.getValue().find(table, { done: true }).filter(isLive);
-        if (items.length === 0) return Promise.resolve(true);
         return commit(items.map(buildItemDeletion), t('shopping.toast.cleared', { count: items.length }));
       },
     };

@@ -42,7 +42,6 @@ export function useTaskActions() {
     }
 
     function updateTask({ id }: Task, changes: Partial<TaskFields>, message: string) {
-      if (Object.keys(changes).length === 0) return Promise.resolve(true);
       return commit([{ table: 'tasks', op: 'update', payload: { ...changes, id } }], message);
     }
 

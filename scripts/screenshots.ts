@@ -8,7 +8,8 @@ import { chromium, type Browser } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
 
-import { exportWebBuild, getChromiumLaunchOptions, PROJECT_DIRECTORY } from '../dev/webBuild';
+import { getChromiumLaunchOptions } from '../dev/chromium';
+import { exportWebBuild, PROJECT_DIRECTORY } from '../dev/webBuild';
 import { listLayoutProblems } from '../test/browser/support/layoutAudit';
 import { Phone } from '../test/browser/support/phone';
 import { DEVICES, listTours, waitForStableScreen, type Tour } from '../test/browser/support/tour';

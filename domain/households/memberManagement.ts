@@ -4,11 +4,11 @@ import { overwriteFields } from '../sync/row';
 import { requireRow, type RowStore } from '../sync/rowStore';
 import { reassignFormerMemberTasks } from '../tasks/formerMember';
 import { revokePendingInvites } from './invites';
-import { assertOwner, hasAccount, isAdult } from './roles';
+import { assertOwner, hasAccount, isAdult, isOwner } from './roles';
 import type { InviteRole, Member } from './types';
 
 function assertNotOwner(member: Member): void {
-  if (member.role === 'owner') {
+  if (isOwner(member)) {
     throw new DomainError(
       409,
       'owner_must_transfer',

@@ -5,6 +5,10 @@ export function isAdult(member: Pick<Member, 'role'>): boolean {
   return member.role !== 'child';
 }
 
+export function isOwner(member: Pick<Member, 'role'>): boolean {
+  return member.role === 'owner';
+}
+
 export function hasAccount(member: Pick<Member, 'user_id'>): boolean {
   return member.user_id !== null;
 }
@@ -18,9 +22,8 @@ export type MemberAction = 'promote' | 'demote' | 'transfer' | 'remove' | 'remov
 
 /** The changes of role and membership to offer `actor` for `member`. */
 export function listMemberActions(actor: Member, member: Member): MemberAction[] {
-  const isOwner = actor.role === 'owner';
-  if (actor.id === member.id) return isOwner ? [] : ['leave'];
-  if (!isOwner) return [];
+  if (actor.id === member.id) return isOwner(actor) ? [] : ['leave'];
+  if (!isOwner(actor)) return [];
   if (!hasAccount(member)) return ['removeChild'];
   return isAdult(member) ? ['demote', 'transfer', 'remove'] : ['promote', 'remove'];
 }
@@ -31,7 +34,7 @@ export function assertAdult(member: Pick<Member, 'role'>, action: string): void 
 }
 
 export function assertOwner(member: Pick<Member, 'role'>, action: string): void {
-  assertAllowed(member.role === 'owner', `Role ${member.role} is not allowed to ${action}`);
+  assertAllowed(isOwner(member), `Role ${member.role} is not allowed to ${action}`);
 }
 
 /** The values of `TableRules.getAudience` that include `member`. */

@@ -5,7 +5,8 @@ import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { placeBars } from '../../lib/calendars/timelineLayout';
 import { EventBlock } from './EventBlock';
 import { EventTarget } from './EventTarget';
-import { useGridFontScale, type CalendarViewProps } from './viewProps';
+import { useGridFontScale } from './gridMetrics';
+import type { CalendarViewProps } from './viewProps';
 
 const BAR_GAP = 2;
 /** Part of a lane shows, so that people see that the row scrolls. */

@@ -29,13 +29,12 @@ import {
   type CalendarView,
 } from '../../lib/calendars/localDates';
 import { Screen } from '../frame/Screen';
+import { MAX_GRID_FONT_SCALE, useColumnWidth, useIsShortWindow } from './gridMetrics';
 import { MonthView } from './MonthView';
 import { PeopleFilter } from './PeopleFilter';
 import { PeriodBar } from './PeriodBar';
 import { SourcesButton } from './SourcesButton';
-import { TimelineView, useColumnWidth } from './TimelineView';
-import { useIsShortWindow } from './useIsShortWindow';
-import { MAX_GRID_FONT_SCALE } from './viewProps';
+import { TimelineView } from './TimelineView';
 import { WeekList } from './WeekList';
 
 const SWIPE_DISTANCE = 30;

@@ -12,7 +12,8 @@ import { formatDate } from '../../lib/calendars/formatEvents';
 import { getLocalDate, includesDate } from '../../lib/calendars/localDates';
 import { isBar, placeBars } from '../../lib/calendars/timelineLayout';
 import { ColorMark } from './ColorMark';
-import { MAX_GRID_FONT_SCALE, type CalendarViewProps } from './viewProps';
+import { MAX_GRID_FONT_SCALE } from './gridMetrics';
+import type { CalendarViewProps } from './viewProps';
 
 const MAX_DOT_COUNT = 4;
 const MAX_BAR_LANE_COUNT = 2;

@@ -15,7 +15,7 @@ import {
 import { formatTime } from '../../lib/format/dates';
 import { EventBlock } from './EventBlock';
 import { EventTarget } from './EventTarget';
-import type { Frame } from './frame';
+import type { Frame } from './blockFrame';
 import type { CalendarViewProps } from './viewProps';
 
 interface DayColumnProps extends Pick<CalendarViewProps, 'entries' | 'now' | 'onCreate'> {

@@ -5,9 +5,9 @@ import { radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import type { DisplayEntry } from '../../lib/calendars/displayEntries';
 import { formatEntryCaption, formatEntryTitle } from '../../lib/calendars/formatEvents';
-import { getFrameStyle, type Frame } from './frame';
+import { getFrameStyle, type Frame } from './blockFrame';
+import { MAX_GRID_FONT_SCALE, useGridFontScale } from './gridMetrics';
 import { useEventColors } from './useEventColors';
-import { MAX_GRID_FONT_SCALE, useGridFontScale } from './viewProps';
 
 const COMPACT_LINE_HEIGHT = 13;
 const LINE_HEIGHT = 18;
@@ -44,7 +44,7 @@ export function EventBlock({ entry, frame, captionDate, textHeight = frame.heigh
       aria-hidden
       style={[
         styles.block,
-        caption ? styles.roomy : null,
+        caption ? styles.withCaption : null,
         getFrameStyle(frame),
         { backgroundColor: fill, borderLeftColor: solid },
       ]}
@@ -80,7 +80,7 @@ function createStyles(colors: Colors) {
       borderRadius: spacing.xs,
       boxShadow: `0 0 0 1px ${colors.card}`,
     },
-    roomy: {
+    withCaption: {
       paddingHorizontal: spacing.sm,
       paddingLeft: spacing.sm,
       paddingTop: 3,

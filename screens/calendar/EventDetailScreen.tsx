@@ -66,17 +66,12 @@ export default function EventDetailScreen({ route }: StaticScreenProps<{ entryKe
   const footer = canEdit && (
     <View style={layout.wrappingRow}>
       {sourceId === null && (
-        <Button
-          variant="danger"
-          label={t('common.delete')}
-          onPress={() => deleteAndClose(entry)}
-          style={styles.button}
-        />
+        <Button variant="danger" label={t('common.delete')} onPress={() => deleteAndClose(entry)} style={layout.grow} />
       )}
       <Button
         label={t(sourceId === null ? 'calendar.detail.edit' : 'calendar.detail.editImported')}
         onPress={() => navigation.dispatch(StackActions.replace('EventEditor', route.params))}
-        style={styles.button}
+        style={layout.grow}
       />
     </View>
   );
@@ -116,5 +111,4 @@ export default function EventDetailScreen({ route }: StaticScreenProps<{ entryKe
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   mark: { marginHorizontal: 3, marginTop: 5 },
-  button: { flexGrow: 1, maxWidth: '100%' },
 });

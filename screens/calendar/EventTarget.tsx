@@ -6,7 +6,7 @@ import { PRESSED_OPACITY, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import type { DisplayEntry } from '../../lib/calendars/displayEntries';
 import { describeEntry } from '../../lib/calendars/formatEvents';
-import { getFrameStyle, type Frame } from './frame';
+import { getFrameStyle, type Frame } from './blockFrame';
 
 interface EventTargetProps {
   entries: DisplayEntry[];

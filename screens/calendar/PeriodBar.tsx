@@ -10,7 +10,7 @@ import { spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatPeriod } from '../../lib/calendars/formatEvents';
 import { addPeriods, type CalendarView } from '../../lib/calendars/localDates';
-import { MAX_GRID_FONT_SCALE } from './viewProps';
+import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 
 interface PeriodBarProps {
   view: CalendarView;

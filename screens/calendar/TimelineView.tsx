@@ -2,10 +2,10 @@ import { minutesInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { Animated, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing, type Colors } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatHour } from '../../lib/calendars/formatEvents';
 import { getLocalDate } from '../../lib/calendars/localDates';
@@ -13,21 +13,21 @@ import { getMinuteOfDay } from '../../lib/calendars/timelineLayout';
 import { AllDayRow } from './AllDayRow';
 import { DateGrid } from './DateGrid';
 import { DayColumn } from './DayColumn';
-import { useIsShortWindow } from './useIsShortWindow';
-import { MAX_GRID_FONT_SCALE, type CalendarViewProps } from './viewProps';
+import {
+  HOUR_GUTTER_WIDTH,
+  MAX_GRID_FONT_SCALE,
+  TIMELINE_RIGHT_MARGIN,
+  useColumnWidth,
+  useIsShortWindow,
+} from './gridMetrics';
+import type { CalendarViewProps } from './viewProps';
 
 const HOURS = range(24);
 const MORNING_HOUR = 8;
-const GUTTER_WIDTH = 44;
-const RIGHT_MARGIN = 2;
 /** In the day view half an hour is a full touch target. */
 const HOUR_HEIGHTS = { day: 2 * MIN_TOUCH_SIZE, week: MIN_TOUCH_SIZE };
 /** How many whole hours before the current one a view opens at. */
 const PAST_HOUR_COUNTS = { day: 0, week: 1 };
-
-export function useColumnWidth(columnCount: number): number {
-  return (Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - GUTTER_WIDTH - RIGHT_MARGIN) / columnCount;
-}
 
 /** The hours of one day or of a week. */
 export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view: 'day' | 'week' }) {
@@ -106,16 +106,23 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     timeline: { flex: 1, backgroundColor: colors.card },
     header: { paddingTop: spacing.sm, borderBottomWidth: 1, borderColor: colors.border },
-    besideGutter: { marginLeft: GUTTER_WIDTH, marginRight: RIGHT_MARGIN },
-    hour: { marginLeft: GUTTER_WIDTH, borderBottomWidth: 1, borderColor: colors.border },
+    besideGutter: { marginLeft: HOUR_GUTTER_WIDTH, marginRight: TIMELINE_RIGHT_MARGIN },
+    hour: { marginLeft: HOUR_GUTTER_WIDTH, borderBottomWidth: 1, borderColor: colors.border },
     hourLabel: {
       position: 'absolute',
       top: -8,
-      left: -GUTTER_WIDTH,
-      width: GUTTER_WIDTH - 5,
+      left: -HOUR_GUTTER_WIDTH,
+      width: HOUR_GUTTER_WIDTH - 5,
       fontSize: 11,
       lineHeight: 14,
     },
-    columns: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: RIGHT_MARGIN, flexDirection: 'row' },
+    columns: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      left: HOUR_GUTTER_WIDTH,
+      right: TIMELINE_RIGHT_MARGIN,
+      flexDirection: 'row',
+    },
   });
 }

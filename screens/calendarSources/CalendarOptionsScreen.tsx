@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '../../components/SwitchRow';
-import { useConfirm } from '../../contexts/DialogContext';
+import { useConfirmDelete } from '../../contexts/DialogContext';
 import type { CalendarSource } from '../../domain/calendars/types';
 import { pickChangedFields } from '../../domain/sync/changedFields';
 import { useCommit } from '../../hooks/useCommit';
@@ -17,7 +17,7 @@ import { NoticeSheet } from '../frame/NoticeSheet';
 function OptionsForm({ source }: { source: CalendarSource }) {
   const { t } = useTranslation();
   const commit = useCommit();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { id, name } = source;
   const isOwnSource = source.member_id === useCurrentMember().id;
   const [fields, setFields] = useState(pick(source, ['busy_only', 'member_ids', 'color']));
@@ -35,11 +35,9 @@ function OptionsForm({ source }: { source: CalendarSource }) {
   }
 
   async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('calendar.feed.deleteTitle'),
       message: t('calendar.feed.deleteMessage', { name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     return isConfirmed && commit([{ table: 'calendar_sources', op: 'delete', payload: { id } }]);
   }

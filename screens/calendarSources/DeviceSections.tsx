@@ -6,7 +6,6 @@ import { ListRow } from '../../components/ListRow';
 import { LoadingRows } from '../../components/LoadingRows';
 import { Notice } from '../../components/Notice';
 import { useHouseholdSession } from '../../contexts/HouseholdContext';
-import { useServices } from '../../contexts/ServicesContext';
 import { MAX_SOURCE_NAME_LENGTH } from '../../domain/calendars/schemas';
 import type { CalendarSource } from '../../domain/calendars/types';
 import { truncateLine } from '../../domain/input/text';
@@ -14,13 +13,13 @@ import { useDeviceCalendars } from '../../hooks/useDeviceCalendars';
 import { useObservable } from '../../hooks/useObservable';
 import type { DeviceCalendar } from '../../lib/calendars/deviceCalendars';
 import { reportError } from '../../lib/reportError';
+import { PermissionNotice } from '../frame/PermissionNotice';
 import { SourceCard } from './SourceCard';
 import { SourceSection } from './SourceSection';
 
 /** This phone's calendars, then those that the member connected on other phones. `sources` are the member's own. */
 export function DeviceSections({ sources }: { sources: CalendarSource[] }) {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
   const errors = useObservable(useHouseholdSession().calendarSync.errors);
   const { device, isError, refetch, requestPermission } = useDeviceCalendars();
 
@@ -70,13 +69,7 @@ export function DeviceSections({ sources }: { sources: CalendarSource[] }) {
             />
           </Card>
         )}
-        {permission === 'denied' && (
-          <Notice
-            tone="warning"
-            message={t('calendar.device.denied')}
-            action={{ label: t('common.openSettings'), onPress: openSystemSettings }}
-          />
-        )}
+        {permission === 'denied' && <PermissionNotice message={t('calendar.device.denied')} />}
         {permission === 'granted' && calendars.length === 0 && <Notice message={t('calendar.device.none')} />}
         {calendars.map(renderCalendar)}
         {missingSources.map((source) => (

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
-import { MAX_CONTENT_WIDTH, spacing, type Colors } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, spacing, type Colors } from '../../constants/theme';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { formatCardNumber } from '../../domain/cards/cardNumber';
 import { encodeBarcode } from '../../domain/cards/encodeBarcode';
@@ -47,7 +47,13 @@ export function BarcodePanel({ number, format }: CardCode) {
           </Svg>
         </View>
       )}
-      <AppText selectable color="barcode" align="center" maxFontSizeMultiplier={1.4} style={[styles.text, numberStyle]}>
+      <AppText
+        selectable
+        color="barcode"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={[styles.text, numberStyle]}
+      >
         {formatCardNumber({ number, format })}
       </AppText>
       {!barcode && format !== 'other' && (

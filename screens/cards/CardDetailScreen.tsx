@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { pickTextColor } from '../../components/contrast';
 import { IconButton } from '../../components/IconButton';
 import { ScrollBody } from '../../components/ScrollBody';
-import { spacing } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { isAdult } from '../../domain/households/roles';
 import { useCard } from '../../hooks/useCards';
 import { useCurrentMember } from '../../hooks/useHousehold';
@@ -48,7 +48,7 @@ export default function CardDetailScreen({ route }: StaticScreenProps<{ cardId: 
                 variant="pageTitle"
                 align="center"
                 numberOfLines={3}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={{ color: pickTextColor(card.color) }}
               >
                 {card.store_name}

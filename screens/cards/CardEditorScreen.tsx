@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ColorField } from '../../components/ColorField';
 import { FormTextField } from '../../components/FormTextField';
-import { useConfirm } from '../../contexts/DialogContext';
+import { useConfirmDelete } from '../../contexts/DialogContext';
 import { cardDraftSchema, type CardDraft, type CardFields } from '../../domain/cards/schemas';
 import type { CardCode, LoyaltyCard } from '../../domain/cards/types';
 import { pickLeastUsedColor } from '../../domain/colors';
@@ -29,7 +29,7 @@ function buildDraft(card: LoyaltyCard | undefined, otherCards: LoyaltyCard[]): C
 export default function CardEditorScreen({ route }: StaticScreenProps<{ cardId?: string }>) {
   const { cardId } = route.params;
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { createCard, editCard, deleteCard } = useCardActions();
   // The form keeps the cards as they were when it opened, so that a sync never replaces typed text.
   const [card] = useState(useCard(cardId));
@@ -52,11 +52,9 @@ export default function CardEditorScreen({ route }: StaticScreenProps<{ cardId?:
   }
 
   async function confirmAndDelete(existingCard: LoyaltyCard) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('cards.editor.deleteTitle'),
       message: t('cards.editor.deleteMessage', { store: existingCard.store_name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     return isConfirmed && deleteCard(existingCard);
   }

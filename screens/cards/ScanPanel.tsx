@@ -14,13 +14,13 @@ import type { CardCode } from '../../domain/cards/types';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { playSuccessHaptic } from '../../lib/device/haptics';
 import { announceMessage } from '../../lib/device/screenReader';
-import { reportError } from '../../lib/reportError';
+import { PermissionNotice } from '../frame/PermissionNotice';
 
 /** The Scan button, which opens a viewfinder in place. The camera permission is requested only on that tap. */
 export function ScanPanel({ onScan }: { onScan(code: CardCode): void }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const { BarcodeScanner, openSystemSettings } = useServices();
+  const { BarcodeScanner } = useServices();
   const { permission, requestPermission } = useCameraPermission();
   const [phase, setPhase] = useState<'idle' | 'scanning' | 'failed'>('idle');
 
@@ -40,10 +40,7 @@ export function ScanPanel({ onScan }: { onScan(code: CardCode): void }) {
   }
 
   if (permission === undefined) return null;
-  if (permission === 'denied') {
-    const action = { label: t('common.openSettings'), onPress: () => void openSystemSettings().catch(reportError) };
-    return <Notice message={t('cards.scan.denied')} action={action} />;
-  }
+  if (permission === 'denied') return <PermissionNotice message={t('cards.scan.denied')} />;
   if (phase !== 'scanning') {
     return (
       <>

@@ -15,7 +15,7 @@ import { announceMessage } from '../../lib/device/screenReader';
 // An edit that is confirmed sooner than this never flashes the banner.
 const PENDING_DELAY_MS = 700;
 
-/** Shows while the server is out of reach, and until the queue is empty. */
+/** Shows while the server is unreachable, and until the queue is empty. */
 export function SyncBanner({ bottomInset }: { bottomInset: number }) {
   const { colors } = useTheme();
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { useDayItems, useTasks } from '../../hooks/useTasks';
 
 const MEMBER_WIDTH = 64;
 
-/** A member and how their day stands. It opens that day. */
+/** A member and their open task count. It opens their day. */
 function MemberDay({ member, tasks }: { member: Member; tasks: Task[] }) {
   const navigation = useNavigation();
   const { t } = useTranslation();

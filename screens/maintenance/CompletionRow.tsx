@@ -19,8 +19,8 @@ export function CompletionRow({ completion, now }: { completion: TaskCompletion;
   const { t } = useTranslation();
   const member = useMemberProfile(completion.completed_by);
   // Ops apply to the phone's rows, so history that was only fetched is read-only.
-  const isOnPhone = useRow('task_completions', completion.id) !== undefined;
-  const canEdit = canEditNote(useCurrentMember(), completion) && isOnPhone;
+  const isInReplica = useRow('task_completions', completion.id) !== undefined;
+  const canEdit = canEditNote(useCurrentMember(), completion) && isInReplica;
   const when = formatDayAndTime(completion.completed_at, now);
   return (
     <Card isFlush style={styles.card}>

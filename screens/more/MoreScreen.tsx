@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
-import { isAdult } from '../../domain/households/roles';
+import { isAdult, isOwner } from '../../domain/households/roles';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { usePreferences } from '../../hooks/usePreferences';
 import { Screen } from '../frame/Screen';
@@ -14,7 +14,6 @@ import { SignOutRow } from './SignOutRow';
 export default function MoreScreen() {
   const { navigate } = useNavigation();
   const { t } = useTranslation();
-  const isOwner = useCurrentMember().role === 'owner';
   const member = useCurrentMember();
   const { language, appearance } = usePreferences();
   return (
@@ -49,7 +48,7 @@ export default function MoreScreen() {
           />
         </ListGroup>
         <ListGroup title={t('more.account')}>
-          {isOwner && <SubscriptionRow />}
+          {isOwner(member) && <SubscriptionRow />}
           <ListRow emoji="🔒" title={t('privacy.title')} onPress={() => navigate('Privacy')} />
           <SignOutRow />
         </ListGroup>

@@ -12,6 +12,7 @@ import { layout } from '../../constants/layout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
+import { PermissionNotice } from '../frame/PermissionNotice';
 import { Screen } from '../frame/Screen';
 
 const PERMISSION_TAGS = {
@@ -22,7 +23,7 @@ const PERMISSION_TAGS = {
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  const { notifications, openSystemSettings } = useServices();
+  const { notifications } = useServices();
   const { push_enabled: isPushEnabled, reminder_fallback: isFallbackEnabled } = useCurrentMember();
   const { permission, requestPermission, saveSettings, fallbackChannel } = useReminderSettings();
 
@@ -70,13 +71,7 @@ export default function NotificationSettingsScreen() {
             {permission === 'undetermined' && (
               <Button label={t('reminders.settings.allow')} onPress={() => setPushEnabled(true)} />
             )}
-            {permission === 'denied' && (
-              <Notice
-                tone="warning"
-                message={t('reminders.settings.denied')}
-                action={{ label: t('common.openSettings'), onPress: openSystemSettings }}
-              />
-            )}
+            {permission === 'denied' && <PermissionNotice message={t('reminders.settings.denied')} />}
           </Card>
         )}
         <Notice message={t('reminders.settings.onlyAssignee')} />

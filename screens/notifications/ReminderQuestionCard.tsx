@@ -38,13 +38,13 @@ export function ReminderQuestionCard() {
         <Button
           label={t(`reminders.question.accept.${fallbackChannel}`)}
           onPress={() => saveAnswer(true)}
-          style={styles.button}
+          style={layout.grow}
         />
         <Button
           variant="outlined"
           label={t('reminders.question.decline')}
           onPress={() => saveAnswer(false)}
-          style={styles.button}
+          style={layout.grow}
         />
       </View>
     </Card>
@@ -54,6 +54,5 @@ export function ReminderQuestionCard() {
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     card: { borderColor: colors.heroBorder, backgroundColor: colors.panelFill },
-    button: { flexGrow: 1, maxWidth: '100%' },
   });
 }

@@ -8,6 +8,7 @@ import { Emoji } from '../../components/Emoji';
 import { Sheet } from '../../components/Sheet';
 import { layout } from '../../constants/layout';
 import type { PremiumFeature } from '../../domain/households/plan';
+import { isOwner } from '../../domain/households/roles';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { AskOwnerNotice } from './AskOwnerNotice';
 import { PremiumBenefits } from './PremiumBenefits';
@@ -16,12 +17,12 @@ import { PremiumBenefits } from './PremiumBenefits';
 export default function PremiumScreen({ route }: StaticScreenProps<{ feature: PremiumFeature }>) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const isOwner = useCurrentMember().role === 'owner';
+  const member = useCurrentMember();
   const { feature } = route.params;
 
   const footer = (
     <View style={layout.column}>
-      {isOwner ? (
+      {isOwner(member) ? (
         <Button
           label={t('plan.prompt.seePlans')}
           onPress={() => navigation.dispatch(StackActions.replace('Subscription'))}

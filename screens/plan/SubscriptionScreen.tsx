@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useServices } from '../../contexts/ServicesContext';
+import { isOwner } from '../../domain/households/roles';
 import { useHasPremium } from '../../hooks/useHasPremium';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { Screen } from '../frame/Screen';
@@ -15,11 +16,11 @@ function PlanOffer() {
   const { t } = useTranslation();
   const { billing } = useServices();
   const hasPremium = useHasPremium();
-  const isOwner = useCurrentMember().role === 'owner';
+  const member = useCurrentMember();
 
-  if (isOwner && billing) return <PurchaseControls billing={billing} hasPremium={hasPremium} />;
+  if (isOwner(member) && billing) return <PurchaseControls billing={billing} hasPremium={hasPremium} />;
   if (hasPremium) return null;
-  return isOwner ? <Notice message={t('plan.offer.unavailable')} /> : <AskOwnerNotice />;
+  return isOwner(member) ? <Notice message={t('plan.offer.unavailable')} /> : <AskOwnerNotice />;
 }
 
 export default function SubscriptionScreen() {

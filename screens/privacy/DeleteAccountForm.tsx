@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RequestStatus } from '../../components/RequestStatus';
-import { useConfirm } from '../../contexts/DialogContext';
+import { useConfirmDelete } from '../../contexts/DialogContext';
 import { useSession } from '../../contexts/SessionContext';
 import { formatSignInAddress } from '../../domain/accounts/schemas';
 import { useDeleteAccount } from '../../hooks/usePrivacy';
@@ -12,16 +12,14 @@ import { useDeleteAccount } from '../../hooks/usePrivacy';
 /** `children` describe what deletion means for the user's household, if they have one. */
 export function DeleteAccountForm({ children }: PropsWithChildren) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { account } = useSession();
   const request = useDeleteAccount();
 
   async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('privacy.deleteAccount.confirmTitle'),
       message: t('privacy.deleteAccount.confirmMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) request.mutate();
   }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { isOwner } from '../../domain/households/roles';
 import { useCurrentMember, useHousehold, useMembers } from '../../hooks/useHousehold';
 import { DeleteAccountForm } from './DeleteAccountForm';
 
@@ -12,12 +13,12 @@ export default function DeleteAccountScreen() {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const household = useHousehold();
-  const isOwner = useCurrentMember().role === 'owner';
+  const member = useCurrentMember();
   const hasOtherAdult = useMembers().some(({ role }) => role === 'adult');
 
   return (
     <Sheet title={t('privacy.deleteAccount.title')} onClose={navigation.goBack}>
-      {isOwner ? (
+      {isOwner(member) ? (
         <>
           <Notice message={t('privacy.deleteAccount.ownerMessage', { household: household.name })} />
           {hasOtherAdult && (

@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
-import { isAdult } from '../../domain/households/roles';
+import { isAdult, isOwner } from '../../domain/households/roles';
 import { useCurrentMember } from '../../hooks/useHousehold';
 import { Screen } from '../frame/Screen';
 
@@ -55,7 +55,7 @@ export default function PrivacyScreen() {
             subtitle={t('privacy.deleteAccount.subtitle')}
             onPress={() => navigate('DeleteAccount')}
           />
-          {member.role === 'owner' && (
+          {isOwner(member) && (
             <ListRow
               isDanger
               emoji="🗑️"

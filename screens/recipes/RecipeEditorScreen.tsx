@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../contexts/DialogContext';
+import { useConfirmDelete } from '../../contexts/DialogContext';
 import { recipeFormSchema, toFormValues } from '../../domain/recipes/form';
 import type { RecipeFields } from '../../domain/recipes/schemas';
 import type { Recipe } from '../../domain/recipes/types';
@@ -15,7 +15,7 @@ import { RecipeNoticeSheet } from './RecipeNoticeSheet';
 
 function SavedRecipeForm({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { editRecipe, deleteRecipe } = useRecipeActions();
   const photoSource = useMediaSource(recipe.image_id);
 
@@ -26,11 +26,9 @@ function SavedRecipeForm({ recipe }: { recipe: Recipe }) {
   }
 
   async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('recipes.editor.deleteTitle'),
       message: t('recipes.editor.deleteMessage', { title: recipe.title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     return isConfirmed && deleteRecipe(recipe);
   }

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
-import { LiveText } from '../../components/LiveText';
 import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { layout } from '../../constants/layout';
 import { radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
@@ -73,6 +73,7 @@ export function FastEntryField({ control, getValues, setValue }: FastEntryFieldP
     date: phrase.dueAt ? formatDayAndTime(phrase.dueAt, now) : '',
     name: members.find(({ id }) => id === phrase.assigneeId)?.display_name ?? '',
   };
+  useAnnouncement(phrase.parts.map((part) => partLabels[part]).join(', '));
 
   return (
     <View style={layout.column}>
@@ -88,7 +89,7 @@ export function FastEntryField({ control, getValues, setValue }: FastEntryFieldP
       />
       {phrase.parts.length > 0 && (
         <View style={styles.panel}>
-          <LiveText variant="label">{t('tasks.fastEntry.savesAs', { title: phrase.title })}</LiveText>
+          <AppText variant="label">{t('tasks.fastEntry.savesAs', { title: phrase.title })}</AppText>
           <View style={layout.wrappingRow}>
             {phrase.parts.map((part) => (
               <Chip

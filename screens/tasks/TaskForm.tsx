@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/FormTextField';
-import { useConfirm } from '../../contexts/DialogContext';
+import { useConfirmDelete } from '../../contexts/DialogContext';
 import { pickChangedFields } from '../../domain/sync/changedFields';
 import { taskFieldsSchema } from '../../domain/tasks/schemas';
 import type { Task } from '../../domain/tasks/types';
@@ -26,7 +26,7 @@ interface TaskFormProps {
 
 export function TaskForm({ task, preset }: TaskFormProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const member = useCurrentMember();
   const { createTask, editTask, deleteTask } = useTaskActions();
   const [initialValues] = useState<TaskFormValues>(() =>
@@ -39,11 +39,9 @@ export function TaskForm({ task, preset }: TaskFormProps) {
   }
 
   async function confirmAndDelete(existingTask: Task) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('tasks.editor.deleteTitle'),
       message: t('tasks.editor.deleteMessage', { title: existingTask.title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     return isConfirmed && deleteTask(existingTask);
   }

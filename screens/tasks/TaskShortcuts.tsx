@@ -29,7 +29,7 @@ export function TaskShortcuts({ task, isDisabled }: { task: Task; isDisabled?: b
           label={t('maintenance.history.markDone')}
           isDisabled={isDisabled || isCompleting}
           onPress={() => void completeAndClose()}
-          style={styles.button}
+          style={layout.grow}
         />
       )}
       <Button
@@ -38,10 +38,8 @@ export function TaskShortcuts({ task, isDisabled }: { task: Task; isDisabled?: b
         label={t('maintenance.history.title')}
         isDisabled={isDisabled}
         onPress={() => navigation.dispatch(StackActions.popTo('TaskHistory', { taskId: task.id }))}
-        style={styles.button}
+        style={layout.grow}
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

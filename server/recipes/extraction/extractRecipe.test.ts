@@ -98,7 +98,7 @@ describe('JSON-LD', () => {
     );
   });
 
-  test('no shape of the other fields costs the ingredients', () => {
+  test('the ingredients are read whatever the shape of the other fields', () => {
     const value = fc.jsonValue({ maxDepth: 3 });
     fc.assert(
       fc.property(fc.record({ name: value, image: value, recipeYield: value, recipeInstructions: value }), (fields) => {
@@ -202,6 +202,6 @@ test('a page cut off at any point gives a recipe or a 422', () => {
   expect(new Set(errors.map(({ code }) => code))).toEqual(new Set(['no_recipe']));
 });
 
-test('endless nesting is refused', () => {
+test('nesting over the depth limit is refused', () => {
   expect(() => readPage('<div>'.repeat(500_000))).toThrow('nest more than 1000 deep');
 });

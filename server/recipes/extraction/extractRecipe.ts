@@ -22,7 +22,7 @@ import { fillMissingParts, mergeSources } from './mergeSources';
 import { readMicrodataRecipes } from './microdata';
 import { parseHtml } from './parseHtml';
 import type { PageRecipe } from './types';
-import { isConvincingRecipe, readVisibleRecipe } from './visibleRecipe';
+import { isCompleteFoodRecipe, readVisibleRecipe } from './visibleRecipe';
 
 interface FetchedPage {
   body: Uint8Array;
@@ -69,7 +69,7 @@ function findRecipe(html: string): PageRecipe | undefined {
     (read) => pickMainRecipe(read(elements)) ?? [],
   );
   const hasMarkupContent = markupSources.some(({ ingredients, steps }) => ingredients.length + steps.length > 0);
-  if (!hasMarkupContent && !isConvincingRecipe(visible)) return undefined;
+  if (!hasMarkupContent && !isCompleteFoodRecipe(visible)) return undefined;
   return markupSources.length > 0 ? mergeSources(markupSources.reduce(fillMissingParts), visible) : visible;
 }
 

@@ -12,7 +12,7 @@ type JsonNode = Record<string, unknown>;
 const MAX_DEPTH = 12;
 const LIST_KEYS = ['itemListElement', 'item', 'text', 'description', 'name'];
 
-/** Null for a block that is beyond repair. */
+/** Null for a block that `jsonrepair` cannot make valid. */
 function parseBlock(source: string): unknown {
   const [, value] = attempt((): unknown => JSON.parse(source));
   if (value !== null) return value;

@@ -90,8 +90,8 @@ export function readVisibleRecipe(document: Document, elements: Element[]): Page
   };
 }
 
-/** Whether visible text that no markup vouches for is a whole recipe, and for food rather than, say, a shelf. */
-export function isConvincingRecipe({ ingredients, steps }: PageRecipe): boolean {
+/** Whether visible text without structured data is a whole recipe, and for food rather than, say, a shelf. */
+export function isCompleteFoodRecipe({ ingredients, steps }: PageRecipe): boolean {
   const namesFood = (line: string) =>
     LANGUAGES.some((language) => !NON_FOOD_AISLES.includes(guessAisle(line, language)));
   const foodLineCount = ingredients.filter((line) => hasMeasure(line) || namesFood(line)).length;
