@@ -1,6 +1,6 @@
 import type { ParsedComponents, ParsedResult } from 'chrono-node';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { takeRightWhile, uniq } from 'es-toolkit';
+import { compact, takeRightWhile, uniq } from 'es-toolkit';
 
 import { getOffsetMs } from '../../time/zoneOffset';
 import { listWords, tokenize, type Span } from './tokens';
@@ -10,9 +10,10 @@ export interface DatePhrase {
   spans: Span[];
   day?: ParsedComponents;
   time?: ParsedComponents;
-  /** Whether the time is written like "06:30", which only a 24-hour clock does. */
-  hasZeroPaddedHour: boolean;
+  is24HourTime: boolean;
   partOfDay?: PartOfDay;
+  /** Whether the text also has a second day, a second time or a range of times. */
+  hasUnreadDate: boolean;
 }
 
 function isRelative({ start }: ParsedResult): boolean {
@@ -60,19 +61,18 @@ function getSpan({ index, text: matchedText, start }: ParsedResult, text: string
 export function findDatePhrase(text: string, vocabulary: Vocabulary, now: string, timeZone: string): DatePhrase {
   const instant = new Date(now);
   const offsetMinutes = getOffsetMs(instant.getTime(), timeZone) / millisecondsInMinute;
-  const results = vocabulary.dateParser
-    .parse(text, { instant, timezone: offsetMinutes }, { forwardDate: true })
-    .filter((result) => isIntendedDate(result, text, vocabulary));
+  const allResults = vocabulary.dateParser.parse(text, { instant, timezone: offsetMinutes }, { forwardDate: true });
+  const results = allResults.filter((result) => isIntendedDate(result, text, vocabulary));
   const dayResult = results.find(hasDay);
   const timeResult = results.find(({ start }) => start.isCertain('hour'));
   const partOfDayResult = results.find((result) => findPartOfDay(result, vocabulary));
+  const readResults = uniq(compact([dayResult, timeResult, partOfDayResult]));
   return {
-    spans: uniq([dayResult, timeResult, partOfDayResult]).flatMap((result) =>
-      result ? getSpan(result, text, vocabulary) : [],
-    ),
+    spans: readResults.map((result) => getSpan(result, text, vocabulary)),
     day: dayResult?.start,
     time: timeResult?.start,
-    hasZeroPaddedHour: /\b0\d:/.test(timeResult?.text ?? ''),
+    is24HourTime: vocabulary.time24HourPattern.test(timeResult?.text ?? ''),
     partOfDay: partOfDayResult && findPartOfDay(partOfDayResult, vocabulary),
+    hasUnreadDate: results.length > readResults.length || allResults.some(({ end }) => end?.isCertain('hour')),
   };
 }

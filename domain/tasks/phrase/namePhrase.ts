@@ -50,7 +50,8 @@ function classifyName(
   if (vocabulary.wordNames.includes(word) || vocabulary.connectors.includes(next.word) || /^\s*[&+]/.test(after))
     return undefined;
   if (vocabulary.delegationWords.includes(next.word)) return { start, end: next.end, position: 'marked' };
-  return { start, end, position: 'leading' };
+  const isObject = listWords(after).some((laterWord) => vocabulary.objectWords.includes(laterWord));
+  return isObject ? undefined : { start, end, position: 'leading' };
 }
 
 export function listNamePhrases(text: string, members: NamedMember[], vocabulary: Vocabulary): NamePhrase[] {

@@ -5,8 +5,11 @@ import { formatRecurrenceRule } from '../recurrenceRule';
 import { startSchedule } from '../schedule';
 import { findDatePhrase } from './datePhrase';
 import { listNamePhrases, type NamedMember, type NamePhrase } from './namePhrase';
+import { isPartialSchedule } from './partialSchedule';
 import { listRepeatPhrases, type RepeatPhrase } from './repeatPhrase';
-import { resolveDueAt, type SchedulePhrase } from './resolveDueAt';
+import { resolveDueAt, resolveRule, type SchedulePhrase } from './resolveDueAt';
+import { REWRITE_RULES } from './rewriteRules';
+import { rewriteText } from './rewriteText';
 import { maskSpans, tokenize, type Span } from './tokens';
 import { VOCABULARIES } from './vocabulary';
 
@@ -39,22 +42,39 @@ function listSpans({ date, repeat, name }: Reading): Span[] {
   return [date?.spans, repeat, name].flatMap((spans) => spans ?? []);
 }
 
-function findSchedule(text: string, { language, now, timeZone }: PhraseContext): SchedulePhrase {
+function isAdjacent(text: string, first: Span, second: Span): boolean {
+  return first.start < second.start && tokenize(text.slice(first.end, second.start)).length === 0;
+}
+
+function readSchedule(text: string, { language, now, timeZone }: PhraseContext): SchedulePhrase {
   const vocabulary = VOCABULARIES[language];
   function readDateBeside(repeat?: RepeatPhrase): SchedulePhrase {
     const date = findDatePhrase(maskSpans(text, listSpans({ repeat })), vocabulary, now, timeZone);
     const isUsable = [{ date }, { date, repeat }].every(
       (phrase) => timestampSchema.safeParse(resolveDueAt(phrase, vocabulary, now, timeZone)).success,
     );
+    if (date.hasUnreadDate || (date.spans.length > 0 && !isUsable)) return {};
     return { repeat, date: isUsable ? date : undefined };
   }
 
   for (const repeat of listRepeatPhrases(text, vocabulary)) {
     const schedule = readDateBeside(repeat);
     const endsTitle = tokenize(maskSpans(text, listSpans(schedule)).slice(repeat.end)).length === 0;
-    if (!repeat.isTentative || endsTitle) return schedule;
+    const precedesDate = schedule.date?.spans.some((span) => isAdjacent(text, repeat, span));
+    if (!repeat.isTentative || endsTitle || precedesDate) return schedule;
   }
   return readDateBeside();
+}
+
+/** The whole schedule of `typedText`, or none of it. */
+function findSchedule(typedText: string, context: PhraseContext): SchedulePhrase {
+  const { text, getTypedSpan } = rewriteText(typedText, REWRITE_RULES[context.language]);
+  const { date, repeat } = readSchedule(text, context);
+  if (isPartialSchedule(text, { date, repeat }, VOCABULARIES[context.language])) return {};
+  return {
+    date: date && { ...date, spans: date.spans.map(getTypedSpan) },
+    repeat: repeat && { ...repeat, ...getTypedSpan(repeat) },
+  };
 }
 
 function isAssignee(name: NamePhrase, scheduleSpans: Span[], text: string): boolean {
@@ -94,7 +114,8 @@ export function parseTaskPhrase(
   if (title === '') return { title: text, parts: [] };
 
   const { language, now, timeZone } = context;
-  const recurrenceRule = reading.repeat && formatRecurrenceRule(reading.repeat.rule);
+  const rule = resolveRule(reading, VOCABULARIES[language]);
+  const recurrenceRule = rule && formatRecurrenceRule(rule);
   const startAt = resolveDueAt(reading, VOCABULARIES[language], now, timeZone);
   const dueAt = startSchedule(startAt ?? null, recurrenceRule ?? null, timeZone).due_at ?? undefined;
   return { title, parts, assigneeId: reading.name?.memberId, dueAt, recurrenceRule };

@@ -11,6 +11,8 @@ export interface RepeatPhrase extends Span {
 }
 
 const DAY_OF_MONTH_PATTERN = /^([1-9]|[12]\d|3[01])(?:st|nd|rd|th|er)?$/;
+/** "Mon wed fri" repeats, but "sat and sun" may be one weekend. */
+const MIN_REPEATING_DAY_COUNT = 3;
 
 function expandDayGroup(group: DayGroup): Weekday[] {
   if (group === 'workdays') return ['MO', 'TU', 'WE', 'TH', 'FR'];
@@ -28,12 +30,14 @@ class RepeatReader {
   readPhrase(): RepeatPhrase | undefined {
     const firstToken = this.tokens[this.index];
     const hasEveryWord = this.readEveryWords();
-    const { adverbs, units, partsOfDay } = this.vocabulary;
+    const { adverbs, habitualDays, units, partsOfDay } = this.vocabulary;
     const interval = hasEveryWord ? this.readInterval() : 1;
     const unit = this.readWord((word) => (hasEveryWord ? units : adverbs).get(word));
-    const weekdays = (unit ?? 'WEEKLY') === 'WEEKLY' ? this.readWeekdays(hasEveryWord || unit !== undefined) : [];
-    if (!hasEveryWord && !unit && weekdays.length === 0) return undefined;
+    const isHabitual = habitualDays.has(this.tokens[this.index + this.countConnectors()]?.word ?? '');
+    const dayGroups = (unit ?? 'WEEKLY') === 'WEEKLY' ? this.readDayGroups() : [];
+    if (!hasEveryWord && !unit && !isHabitual && dayGroups.length < MIN_REPEATING_DAY_COUNT) return undefined;
 
+    const weekdays = dayGroups.flatMap(expandDayGroup);
     const dayOfMonth = unit === 'MONTHLY' ? this.readDayOfMonth() : undefined;
     const partOfDay = this.readWord((word) => partsOfDay.get(word));
     const frequency = unit ?? (weekdays.length > 0 ? 'WEEKLY' : partOfDay && 'DAILY');
@@ -72,11 +76,10 @@ class RepeatReader {
     return this.readWord(parseInterval) ?? 1;
   }
 
-  private readWeekdays(acceptsPlainNames: boolean): Weekday[] {
+  private readDayGroups(): DayGroup[] {
     const { days, habitualDays } = this.vocabulary;
-    const parseDay = (word: string) => habitualDays.get(word) ?? (acceptsPlainNames ? days.get(word) : undefined);
-    const group = this.readWord(parseDay, this.countConnectors());
-    return group ? [...expandDayGroup(group), ...this.readWeekdays(true)] : [];
+    const group = this.readWord((word) => habitualDays.get(word) ?? days.get(word), this.countConnectors());
+    return group ? [group, ...this.readDayGroups()] : [];
   }
 
   private readDayOfMonth(): number | undefined {

@@ -5,7 +5,8 @@ import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { fromWallClock, toWallClock, type WallClock } from '../../time/wallClock';
-import { DEFAULT_DUE_HOUR, getDefaultDueAt } from '../defaultDueAt';
+import { DEFAULT_DUE_HOUR, EVENING_DUE_HOUR, getDefaultDueAt } from '../defaultDueAt';
+import { WEEKDAYS, type RecurrenceRule } from '../recurrenceRule';
 import type { DatePhrase } from './datePhrase';
 import type { RepeatPhrase } from './repeatPhrase';
 import type { Vocabulary } from './vocabulary';
@@ -15,8 +16,8 @@ export interface SchedulePhrase {
   repeat?: RepeatPhrase;
 }
 
-const PART_OF_DAY_HOURS = { morning: DEFAULT_DUE_HOUR, afternoon: 15, evening: 19 };
-const LAST_ASSUMED_AFTERNOON_HOUR = 6;
+const PART_OF_DAY_HOURS = { morning: DEFAULT_DUE_HOUR, noon: 12, afternoon: 15, evening: EVENING_DUE_HOUR };
+const LAST_NIGHT_HOUR = 3;
 
 function resolveTimeOfDay({ date, repeat }: SchedulePhrase, vocabulary: Vocabulary) {
   const partOfDay = date?.partOfDay ?? repeat?.partOfDay;
@@ -24,14 +25,20 @@ function resolveTimeOfDay({ date, repeat }: SchedulePhrase, vocabulary: Vocabula
 
   const hours = date.time.get('hour') ?? 0;
   const minutes = date.time.get('minute') ?? 0;
-  // "Tonight at 12" is the midnight that ends the day.
-  if (partOfDay === 'evening' && hours % 12 === 0) return { hours: 24, minutes };
+  // "Tonight at 12" and "tonight at 2" fall on the next calendar day.
+  if (partOfDay === 'evening' && hours % 12 <= LAST_NIGHT_HOUR) return { hours: 24 + (hours % 12), minutes };
 
   const isAmbiguous = !date.time.isCertain('meridiem') && hours >= 1 && hours < 12;
-  const isAfternoon = partOfDay
-    ? partOfDay !== 'morning'
-    : vocabulary.has12HourClock && !date.hasZeroPaddedHour && hours <= LAST_ASSUMED_AFTERNOON_HOUR;
+  const isAfternoon = partOfDay ? partOfDay !== 'morning' : !date.is24HourTime && hours <= vocabulary.lastAfternoonHour;
   return { hours: isAmbiguous && isAfternoon ? hours + 12 : hours, minutes };
+}
+
+/** The rule that `phrase` means. "Every friday night at 12" repeats on Saturdays. */
+export function resolveRule(phrase: SchedulePhrase, vocabulary: Vocabulary): RecurrenceRule | undefined {
+  const rule = phrase.repeat?.rule;
+  if (!rule || (resolveTimeOfDay(phrase, vocabulary)?.hours ?? 0) < 24) return rule;
+  const weekdays = rule.weekdays.flatMap((day) => WEEKDAYS[(WEEKDAYS.indexOf(day) + 1) % WEEKDAYS.length] ?? []);
+  return { ...rule, weekdays };
 }
 
 /** The due time that `phrase` means. Undefined if it names none, or a day that is over. */

@@ -7,13 +7,15 @@ import type { Language } from '../../languages';
 import type { Frequency, Weekday } from '../recurrenceRule';
 
 export type DayGroup = Weekday | 'workdays' | 'weekend';
-export type PartOfDay = 'morning' | 'afternoon' | 'evening';
+export type PartOfDay = 'morning' | 'noon' | 'afternoon' | 'evening';
 
 /** The words that fast entry knows in one language, each as `foldText` returns it. */
 export interface Vocabulary {
   dateParser: Chrono;
-  /** Whether "at 5" means the afternoon. */
-  has12HourClock: boolean;
+  /** The last hour that means the afternoon when nothing else says so: "at 5". */
+  lastAfternoonHour: number;
+  /** Matches a time that only a 24-hour clock writes: "06:30". */
+  time24HourPattern: RegExp;
   /** The phrases that start a repeat. */
   every: string[];
   intervals: Map<string, string>;
@@ -26,6 +28,10 @@ export interface Vocabulary {
   partsOfDay: Map<string, PartOfDay>;
   /** Words that join the parts of a repeat: "every week on mon and thu". */
   connectors: string[];
+  /** Other short words that can stand inside a schedule: "monday of the month". */
+  particles: string[];
+  /** Words that change an adjacent schedule in a way that fast entry cannot read: "except sunday". */
+  qualifiers: string[];
   /** Words that belong to the date or name after them: "by friday". */
   prepositions: string[];
   /** Like `prepositions`, but only before a month or weekday: "on May 3", and not "heating on tomorrow". */
@@ -36,6 +42,8 @@ export interface Vocabulary {
   falseDates: string[];
   /** Words that turn a leading name into an instruction: "Sam to mow". */
   delegationWords: string[];
+  /** Words that make a leading name the task's object: "Zoe soccer pickup". */
+  objectWords: string[];
   /** Given names that can also start a title: "mark the essays". */
   wordNames: string[];
 }
@@ -48,7 +56,8 @@ function indexWords<Value extends string>(wordsByValue: Partial<Record<Value, st
 
 const ENGLISH: Vocabulary = {
   dateParser: englishParser,
-  has12HourClock: true,
+  lastAfternoonHour: 6,
+  time24HourPattern: /\b0\d:/,
   every: ['every', 'each', 'once a'],
   intervals: indexWords({ 2: 'two other', 3: 'three', 4: 'four', 5: 'five', 6: 'six', 8: 'eight', 10: 'ten' }),
   units: indexWords({ DAILY: 'day days', WEEKLY: 'week weeks', MONTHLY: 'month months', YEARLY: 'year years' }),
@@ -77,17 +86,21 @@ const ENGLISH: Vocabulary = {
   }),
   partsOfDay: indexWords({ morning: 'morning', afternoon: 'afternoon', evening: 'evening night tonight' }),
   connectors: ['and', 'on', 'the'],
+  particles: ['a', 'at', 'in', 'of', 'to', 'next', 'this', 'around'],
+  qualifiers: 'or before after until till til through thru except not past quarter twice times 2x 3x'.split(' '),
   prepositions: ['by', 'due', 'for', 'at', 'from', 'starting'],
   calendarPrepositions: ['on'],
   relativeMarkers: ['in', 'next', 'within'],
   falseDates: ['the sun', 'in sun', 'the weekend', 'a weekend', 'the sat'],
   delegationWords: ['to'],
+  objectWords: ['pickup', 'pick-up', 'dropoff', 'drop-off', 'carpool'],
   wordNames: 'april bill chase chip dawn frank grant jack june mark max may pat rob rose sue summer will'.split(' '),
 };
 
 const FRENCH: Vocabulary = {
   dateParser: frenchParser,
-  has12HourClock: false,
+  lastAfternoonHour: 4,
+  time24HourPattern: /\b0\dh|\d:\d/i,
   every: ['chaque', 'tous les', 'toutes les', 'une fois par'],
   intervals: indexWords({ 2: 'deux', 3: 'trois', 4: 'quatre', 5: 'cinq', 6: 'six', 8: 'huit', 10: 'dix' }),
   units: indexWords({ DAILY: 'jour jours', WEEKLY: 'semaine semaines', MONTHLY: 'mois', YEARLY: 'an ans annee' }),
@@ -105,17 +118,21 @@ const FRENCH: Vocabulary = {
   habitualDays: new Map(),
   partsOfDay: indexWords({ morning: 'matin matins', afternoon: 'apres-midi', evening: 'soir soirs' }),
   connectors: ['et', 'le', 'les'],
+  particles: ['a', 'au', 'de', 'du', 'en', 'la', 'sur', 'vers'],
+  qualifiers: "ou avant apres jusqu'a jusqu'au jusqua sauf heures moins quart demi demie fois 2x 3x".split(' '),
   prepositions: ['pour', 'vers', "d'ici"],
   calendarPrepositions: ['le'],
   relativeMarkers: ['dans', 'prochain', 'prochaine'],
   falseDates: ['jeu', 'mer', 'sam'],
   delegationWords: ['doit'],
+  objectWords: ['recuperer', 'deposer', 'emmener'],
   wordNames: ['avril', 'olive', 'pierre', 'prune', 'rose'],
 };
 
 const GERMAN: Vocabulary = {
   dateParser: germanParser,
-  has12HourClock: false,
+  lastAfternoonHour: 5,
+  time24HourPattern: /\d:\d/,
   every: ['jeden', 'jede', 'jedes', 'alle', 'einmal pro', 'einmal im'],
   intervals: indexWords({ 2: 'zwei zweite zweiten zweites', 3: 'drei', 4: 'vier', 5: 'funf', 6: 'sechs', 8: 'acht' }),
   units: indexWords({ DAILY: 'tag tage', WEEKLY: 'woche wochen', MONTHLY: 'monat monate', YEARLY: 'jahr jahre' }),
@@ -141,13 +158,21 @@ const GERMAN: Vocabulary = {
     SU: 'sonntags',
     workdays: 'werktags wochentags',
   }),
-  partsOfDay: indexWords({ morning: 'morgen vormittag', afternoon: 'nachmittag', evening: 'abend abends' }),
+  partsOfDay: indexWords({
+    morning: 'morgens vormittag vormittags',
+    noon: 'mittag mittags',
+    afternoon: 'nachmittag nachmittags',
+    evening: 'abend abends nacht nachts',
+  }),
   connectors: ['und', 'am'],
+  particles: ['der', 'des', 'im', 'in', 'um', 'gegen', 'nachste', 'nachsten'],
+  qualifiers: 'oder vor nach bis ausser nicht halb viertel dreiviertel zweimal dreimal 2x 3x'.split(' '),
   prepositions: ['bis', 'fur', 'gegen'],
   calendarPrepositions: ['am', 'ab', 'zum'],
   relativeMarkers: ['in', 'nachste', 'nachsten', 'nachstes'],
   falseDates: ['so'],
   delegationWords: ['soll'],
+  objectWords: ['abholen', 'bringen', 'hinbringen', 'fahren', 'anrufen', 'wecken', 'anmelden', 'abmelden'],
   wordNames: ['august', 'ernst', 'mark', 'rose'],
 };
 
