@@ -11,6 +11,7 @@ import { SectionBand } from '../../components/SectionBand';
 import { Tag } from '../../components/Tag';
 import { layout } from '../../constants/layout';
 import { foldText } from '../../domain/input/text';
+import { LANGUAGES } from '../../domain/languages';
 import { MAINTENANCE_CATEGORIES, type MaintenanceCategory } from '../../domain/tasks/maintenance';
 import { getTemplateFields, TEMPLATE_IDS, type TemplateId } from '../../domain/tasks/templates';
 import { useTasks } from '../../hooks/useTasks';
@@ -28,7 +29,10 @@ export default function MaintenanceIdeasScreen() {
   function renderTemplate(templateId: TemplateId) {
     const { recurrence_rule: rule } = getTemplateFields(templateId);
     const title = t(`maintenance.templates.${templateId}`);
-    const taskId = jobIdsByTitle.get(foldText(title));
+    // Another member may have added it in their own language.
+    const taskId = LANGUAGES.map((lng) =>
+      jobIdsByTitle.get(foldText(t(`maintenance.templates.${templateId}`, { lng }))),
+    ).find(Boolean);
     return (
       <ListRow
         key={templateId}

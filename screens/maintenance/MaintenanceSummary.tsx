@@ -40,7 +40,7 @@ export function MaintenanceSummary({ task, lastDoneAt, lastNote, now }: Maintena
           <AppText variant="caption" color="secondaryText">
             {[category?.label, describeRecurrence(task.recurrence_rule), assignee.display_name]
               .filter(Boolean)
-              .join(' · ')}
+              .join('\u00a0· ')}
           </AppText>
         </View>
         <Avatar member={assignee} />

@@ -1,6 +1,9 @@
+import { union } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
+import { LANGUAGES } from '../../domain/languages';
 import { listWords } from '../../domain/tasks/phrase/tokens';
+import { getLanguage } from '../../lib/format/language';
 
 const EMOJIS = {
   teeth: '🦷',
@@ -19,11 +22,14 @@ const EMOJIS = {
   cleaning: '🧹',
 };
 
-/** A picture for a child who cannot read yet, from the keywords in the locale file. */
+/** A picture for a child who cannot read yet. The title may be in another member's language. */
 export function pickChoreEmoji(title: string, t: TFunction): string {
   const titleWords = listWords(title);
-  const topic = (Object.keys(EMOJIS) as (keyof typeof EMOJIS)[]).find((name) =>
-    listWords(t(`tasks.day.keywords.${name}`)).some((keyword) => titleWords.includes(keyword)),
-  );
-  return topic ? EMOJIS[topic] : '⭐';
+  for (const language of union([getLanguage()], LANGUAGES)) {
+    const topic = (Object.keys(EMOJIS) as (keyof typeof EMOJIS)[]).find((name) =>
+      listWords(t(`tasks.day.keywords.${name}`, { lng: language })).some((keyword) => titleWords.includes(keyword)),
+    );
+    if (topic) return EMOJIS[topic];
+  }
+  return '⭐';
 }
