@@ -30,8 +30,10 @@ export function EventBlock({ entry, frame, captionDate, textHeight = frame.heigh
   const { solid, fill } = useEventColors(entry.color);
   const fontScale = useGridFontScale();
   const caption = captionDate && formatEntryCaption(entry, captionDate);
+  const lineCount = (textHeight - spacing.sm) / (LINE_HEIGHT * fontScale);
+  const captionLineCount = lineCount >= 3 ? 2 : 1;
   const titleLineCount = caption
-    ? (textHeight - spacing.sm) / (LINE_HEIGHT * fontScale) - 1
+    ? lineCount - captionLineCount
     : (textHeight - spacing.xs) / (COMPACT_LINE_HEIGHT * fontScale);
   const translateY = scrollOffset?.interpolate({
     inputRange: [frame.top, frame.top + Math.max(1, textHeight - PINNED_TEXT_HEIGHT)],
@@ -60,7 +62,7 @@ export function EventBlock({ entry, frame, captionDate, textHeight = frame.heigh
           {formatEntryTitle(entry)}
         </AppText>
         {caption ? (
-          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+          <AppText variant="caption" numberOfLines={captionLineCount} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
             {caption}
           </AppText>
         ) : null}

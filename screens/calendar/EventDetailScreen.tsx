@@ -109,6 +109,6 @@ export default function EventDetailScreen({ route }: StaticScreenProps<{ entryKe
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  mark: { marginHorizontal: 3, marginTop: 5 },
+  row: { ...layout.row, gap: spacing.md },
+  mark: { marginHorizontal: 3 },
 });

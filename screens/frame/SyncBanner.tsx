@@ -50,24 +50,23 @@ export function SyncBanner({ bottomInset }: { bottomInset: number }) {
   if (isOnline && !(hasPendingOps && isSendingSlow)) return null;
   return (
     <View
-      style={[
-        styles.banner,
-        { paddingBottom: bottomInset + spacing.sm, backgroundColor: isOnline ? colors.toastFill : colors.danger },
-      ]}
+      style={{ paddingBottom: bottomInset + spacing.sm, backgroundColor: isOnline ? colors.toastFill : colors.danger }}
     >
-      <Icon name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'} size={18} color="onBrand" />
-      <AppText variant="label" color="onBrand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={layout.fill}>
-        {t(`common.sync.${connection}`)}
-      </AppText>
-      {hasPendingOps && (
-        <AppText variant="label" color="onBrand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {t('common.sync.pending', { count: pendingCount })}
+      <View style={styles.content}>
+        <Icon name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'} size={18} color="onBrand" />
+        <AppText variant="label" color="onBrand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={layout.fill}>
+          {t(`common.sync.${connection}`)}
         </AppText>
-      )}
+        {hasPendingOps && (
+          <AppText variant="label" color="onBrand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t('common.sync.pending', { count: pendingCount })}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { ...layout.row, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: { ...layout.row, ...layout.centered, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

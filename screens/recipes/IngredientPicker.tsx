@@ -83,7 +83,7 @@ export function IngredientPicker({ recipe }: { recipe: Recipe }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, gap: spacing.sm },
+  card: { paddingTop: spacing.sm, gap: spacing.sm },
   header: { ...layout.wrappingRow, justifyContent: 'space-between' },
   selectButton: { paddingHorizontal: 0 },
 });

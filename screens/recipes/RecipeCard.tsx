@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, MaxFontScaleContext } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../constants/layout';
-import { spacing } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { getSiteName } from '../../domain/recipes/links';
 import type { Recipe } from '../../domain/recipes/types';
 import { useMediaSource } from '../../hooks/useMediaSource';
@@ -33,7 +33,9 @@ export const RecipeCard = memo(function RecipeCard({ recipe }: { recipe: Recipe 
         <RecipePhoto title={recipe.title} source={photoSource} style={styles.photo} />
         {recipe.source_url !== null && (
           <View style={styles.source}>
-            <Tag icon="link" numberOfLines={1} label={getSiteName(recipe.source_url)} />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <Tag icon="link" numberOfLines={1} label={getSiteName(recipe.source_url)} />
+            </MaxFontScaleContext>
           </View>
         )}
         <View style={styles.details}>

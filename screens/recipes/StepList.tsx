@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CheckCircle } from '../../components/CheckCircle';
 import { Touchable } from '../../components/Touchable';
-import { radii, spacing, type Colors } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
 const MARKER_SIZE = 28;
@@ -38,7 +38,7 @@ export function StepList({ steps }: { steps: string[] }) {
               <CheckCircle isChecked size={MARKER_SIZE} />
             ) : (
               <View style={styles.marker}>
-                <AppText variant="label" color="accent">
+                <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                   {index + 1}
                 </AppText>
               </View>

@@ -6,7 +6,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { layout } from '../../constants/layout';
-import { spacing, type Colors } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { parseItemLine, parseItemLines, type ItemLine } from '../../domain/shopping/itemLine';
 import { newItemSchema } from '../../domain/shopping/schemas';
@@ -78,6 +78,7 @@ export function AddItemRow() {
           // A single-line field would turn the line breaks of a pasted list into spaces.
           multiline
           submitBehavior="submit"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           returnKeyType="next"
           style={layout.fill}
           inputStyle={styles.input}
