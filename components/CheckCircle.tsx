@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, type Colors } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
-import { Icon } from './Icon';
 
 interface CheckCircleProps {
   isChecked: boolean;
@@ -18,9 +17,7 @@ export function CheckCircle({ isChecked, size = 26, isSelection }: CheckCirclePr
   return (
     <View style={[styles.circle, isChecked && checkedStyle, { width: size, height: size }]}>
       {/* Always mounted, so that a tick needs no layout pass. */}
-      <View style={!isChecked && styles.hidden}>
-        <Icon name="checkmark" size={size - 8} color="onBrand" />
-      </View>
+      <View style={[styles.mark, !isChecked && styles.hidden]} />
     </View>
   );
 }
@@ -33,6 +30,15 @@ function createStyles(colors: Colors) {
       borderWidth: 2,
       borderRadius: radii.round,
       borderColor: colors.accent,
+    },
+    mark: {
+      width: '30%',
+      height: '56%',
+      marginBottom: '12%',
+      borderRightWidth: 2,
+      borderBottomWidth: 2,
+      borderColor: colors.onBrand,
+      transform: [{ rotate: '45deg' }],
     },
     hidden: { opacity: 0 },
     selected: { borderColor: colors.brand, backgroundColor: colors.brand },
