@@ -6,7 +6,7 @@ export function memoizeBounded<Args extends (string | number)[], Result>(
 ): (...args: Args) => Result {
   const resultsByKey = new Map<string, Result>();
   return (...args) => {
-    const key = args.join('\0');
+    const key = args.length === 1 ? String(args[0]) : args.join('\0');
     let result = resultsByKey.get(key);
     if (result === undefined) {
       result = compute(...args);

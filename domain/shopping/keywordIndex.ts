@@ -36,7 +36,11 @@ const COMPOUND_ENDINGS = ['', 'n', 'e', 'en', 'er'];
 const getWordStem = memoizeBounded((word: string) => stemWords(foldText(word)));
 
 function getPhraseStem(phrase: string): string {
-  return phrase.replace(/[^ ]+/g, (word) => getWordStem(word)).trim();
+  return phrase
+    .trim()
+    .split(' ')
+    .map((word) => getWordStem(word))
+    .join(' ');
 }
 
 /** Aisles by phrase. A phrase as written outranks its stem, which tells "pâté" from "pâtes". */

@@ -1,4 +1,4 @@
-import { groupBy, mapValues, partition, uniq } from 'es-toolkit';
+import { groupBy, mapValues, partition, sumBy, uniq } from 'es-toolkit';
 
 import type { SyncResponse } from '../../domain/sync/protocol';
 import type { RowChange } from './readPage';
@@ -15,10 +15,15 @@ function listRemovedIds(removals: RowChange[], upserts: RowChange[]): SyncRespon
   return mapValues(groupBy(finalRemovals, getTable), (changes) => uniq(changes.map(({ id }) => id)));
 }
 
-/**
- * The rows' stored JSON is spliced in as it is. Each row is encoded alone, because one emoji would make V8 hold and
- * encode a joined page as UTF-16.
- */
+/** Each part is encoded alone, because one emoji would make V8 hold and encode the joined text as UTF-16. */
+function encodeParts(parts: string[]): Buffer {
+  const buffer = Buffer.alloc(sumBy(parts, (part) => Buffer.byteLength(part)));
+  let offset = 0;
+  for (const part of parts) offset += buffer.write(part, offset);
+  return buffer;
+}
+
+/** The rows' stored JSON is spliced in without being parsed. */
 export function serializeSyncResponse(fields: Omit<SyncResponse, 'rows' | 'removed'>, changes: RowChange[]): Buffer {
   const [removals, upserts] = partition(changes, ({ json }) => json === null);
   const fieldsJson = JSON.stringify({ removed: listRemovedIds(removals, upserts), ...fields });
@@ -31,5 +36,5 @@ export function serializeSyncResponse(fields: Omit<SyncResponse, 'rows' | 'remov
     );
   });
   parts.push('}}');
-  return Buffer.concat(parts.map((part) => Buffer.from(part)));
+  return encodeParts(parts);
 }
