@@ -66,7 +66,7 @@ export function useShoppingActions() {
       setItemDone({ id, name }: ShoppingItem, done: boolean) {
         playTapHaptic();
         const message = t(done ? 'shopping.toast.ticked' : 'shopping.toast.unticked', { name });
-        return commit([{ table, op: 'update', payload: { id, done } }], message);
+        return commit([{ table, op: 'update', payload: { id, done } }], message, { defersToast: true });
       },
 
       editItem({ id }: ShoppingItem, changes: Partial<ItemFields>) {

@@ -4,13 +4,11 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { layout } from '../../constants/layout';
-import { useShoppingItems } from '../../hooks/useShoppingList';
+import { useShoppingProgress } from '../../hooks/useShoppingList';
 
 export function ShoppingProgress({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
-  const items = useShoppingItems();
-  const totalCount = items.length;
-  const doneCount = items.filter((item) => item.done).length;
+  const { doneCount, totalCount } = useShoppingProgress();
 
   if (totalCount === 0) {
     return (
