@@ -6,9 +6,9 @@ import { useServices } from '../contexts/ServicesContext';
 import { listAisles } from '../domain/shopping/aisleOrder';
 import { getDisplayAisle } from '../domain/shopping/grouping';
 import type { ItemLine } from '../domain/shopping/itemLine';
+import { findItemsByName } from '../domain/shopping/itemMerging';
 import { buildItemDeletion } from '../domain/shopping/itemUndo';
 import { findNameHistory } from '../domain/shopping/nameHistory';
-import { getNameKey } from '../domain/shopping/names';
 import { mergeQuantities } from '../domain/shopping/quantity';
 import type { ItemFields } from '../domain/shopping/schemas';
 import type { ShoppingItem } from '../domain/shopping/types';
@@ -40,10 +40,7 @@ export function useShoppingActions() {
     }
 
     function describeAdd({ name, quantity }: ItemLine): string {
-      const openItem = rows
-        .getValue()
-        .find(table, { match_key: getNameKey(name), done: false })
-        .find(isLive);
+      const openItem = findItemsByName(rows.getValue(), name).find((item) => isLive(item) && !item.done);
       if (!openItem) return t('shopping.toast.added', { name, aisle: formatAisle(predictAisle(name)) });
       const total = mergeQuantities([openItem.quantity, quantity]);
       return total

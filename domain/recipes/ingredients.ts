@@ -4,6 +4,7 @@ import { foldText, truncateLine } from '../input/text';
 import { LANGUAGES } from '../languages';
 import { guessAisle } from '../shopping/aisles';
 import { parseIngredientLine, scaleItemLine, type ItemLine } from '../shopping/itemLine';
+import { listMatchingKeys } from '../shopping/nameMatching';
 import { getNameKey } from '../shopping/names';
 import { MAX_ITEM_NAME_LENGTH } from '../shopping/schemas';
 import type { ShoppingItem } from '../shopping/types';
@@ -54,7 +55,7 @@ export function toShoppingItem({ text, aisle }: Ingredient, factor: number): Ite
 export function listIndexesOnList(ingredients: Ingredient[], items: ShoppingItem[]): number[] {
   const openKeys = new Set(items.filter((item) => isLive(item) && !item.done).map(({ name }) => getNameKey(name)));
   return ingredients.flatMap((ingredient, index) =>
-    openKeys.has(getNameKey(toShoppingItem(ingredient, 1).name)) ? index : [],
+    listMatchingKeys(toShoppingItem(ingredient, 1).name).some((key) => openKeys.has(key)) ? index : [],
   );
 }
 

@@ -16,6 +16,7 @@ import {
   splitLog,
   summarizeLog,
 } from './itemLog';
+import { listMatchingKeys } from './nameMatching';
 import { getNameKey } from './names';
 import type { LogEntry, ShoppingItem } from './types';
 
@@ -29,6 +30,11 @@ export function resolveItem(reader: RowReader, id: string): ShoppingItem {
   let item = requireRow(reader, 'shopping_items', id);
   while (item.merged_into) item = requireRow(reader, 'shopping_items', item.merged_into);
   return item;
+}
+
+/** The items, open or not, that an add of `name` can meet. */
+export function findItemsByName(reader: RowReader, name: string): ShoppingItem[] {
+  return listMatchingKeys(name).flatMap((key) => reader.find('shopping_items', { match_key: key }));
 }
 
 function getOpeningStamp({ log, created_at, relisted_at }: ShoppingItem): string {
@@ -113,13 +119,12 @@ export function mergeIfDuplicate(id: string, context: OpContext): void {
   const { store } = context;
   const item = requireRow(store, 'shopping_items', id);
   if (item.merged_into) return;
-  const matchKey = getNameKey(item.name);
-  const others = store.find('shopping_items', { match_key: matchKey }).filter((other) => other.id !== id);
+  const others = findItemsByName(store, item.name).filter((other) => other.id !== id);
   const sortedOthers = sortBy(others, [getClosingStamp, 'id']);
   const target = sortedOthers.find((other) => wereOpenTogether(item, other));
   if (target) return mergeItems(item, target, context);
 
-  store.put('shopping_items', { ...item, match_key: matchKey });
+  store.put('shopping_items', { ...item, match_key: getNameKey(item.name) });
   for (const oldItem of sortedOthers.slice(0, 1 - MAX_MATCHABLE_ITEM_COUNT)) {
     store.put('shopping_items', { ...oldItem, match_key: null });
   }

@@ -16,6 +16,12 @@ describe('an add that meets an open item', () => {
     expect(list.listItems()).toMatchObject([{ id: first.payload.id, name: 'Lemons', quantity: '5' }]);
   });
 
+  test('merges into its German plural', ({ list }) => {
+    list.applyAll(buildItem('Zwiebeln', '3'), buildItem('Zwiebel', '1'));
+
+    expect(list.describe()).toEqual(['zwiebeln 4']);
+  });
+
   test('passes an update on to it', ({ list }) => {
     list.applyAll(first, second, buildTick(second));
 

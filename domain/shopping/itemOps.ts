@@ -8,7 +8,7 @@ import { guessAisle } from './aisles';
 import { findAdd, insertEntries, listActiveAdds, splitLog } from './itemLog';
 import { applyLog, getClosingStamp, mergeIfDuplicate, resolveItem, saveSplitItems, unmergeItem } from './itemMerging';
 import { recordNameUse } from './nameHistory';
-import { getNameKey } from './names';
+import { isSameItemName, listMatchingKeys } from './nameMatching';
 import {
   itemChangesSchema,
   itemDeletionSchema,
@@ -93,7 +93,7 @@ function createEntry(kind: LogEntry['kind'], item: ShoppingItem, id: string, { s
 function renameItem(id: string, name: string, context: OpContext): void {
   const { store, stamp } = context;
   const item = resolveItem(store, id);
-  if (stamp < getFieldStamp(item, 'name') || getNameKey(name) === getNameKey(item.name)) {
+  if (stamp < getFieldStamp(item, 'name') || isSameItemName(name, item.name)) {
     return store.put('shopping_items', mergeFields(item, { name }, stamp));
   }
   const boundary = createEntry('tick', item, id, context);
@@ -168,10 +168,9 @@ export function deleteItem(payload: OpPayload, context: OpContext): void {
 export function listItemQueries({ payload }: OpDraft): RowQuery[] {
   const name = payload.name === undefined ? undefined : itemFieldsSchema.shape.name.safeParse(payload.name).data;
   if (name === undefined) return [];
-  const nameKey = getNameKey(name);
-  return [
-    { table: 'shopping_items', criteria: { match_key: nameKey } },
-    { table: 'shopping_names', criteria: { name_key: nameKey } },
-    ...createIdQueries('recipes', [payload.recipe_id]),
-  ];
+  const nameQueries = listMatchingKeys(name).flatMap((key): RowQuery[] => [
+    { table: 'shopping_items', criteria: { match_key: key } },
+    { table: 'shopping_names', criteria: { name_key: key } },
+  ]);
+  return [...nameQueries, ...createIdQueries('recipes', [payload.recipe_id])];
 }

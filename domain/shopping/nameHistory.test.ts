@@ -79,6 +79,18 @@ describe('suggestions', () => {
     expect(readSuggestions(list, typedName)).toEqual(expected);
   });
 
+  test('count a German singular and its plural as one name', ({ list }) => {
+    for (const name of ['Apfel', 'Äpfel']) buyItem(list, name);
+
+    expect(readSuggestions(list)).toEqual(['Äpfel']);
+  });
+
+  test('leave out a name whose German plural is on the list', ({ list }) => {
+    list.applyAll(buildItem('Tomaten'), buildItem('Tomate'));
+
+    expect(readSuggestions(list)).toEqual([]);
+  });
+
   test('leave out an add that was undone', ({ list }) => {
     list.apply(list.apply(buildItem('mlik')).undoOp);
 

@@ -4,6 +4,7 @@ import { createRow, mergeFields } from '../sync/row';
 import type { RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { addMs, pickEarlier } from '../time/timestamps';
+import { listMatchingKeys } from './nameMatching';
 import { getNameKey } from './names';
 import type { ShoppingName } from './types';
 
@@ -12,7 +13,7 @@ const ONE_OFF_RETENTION_MS = 90 * millisecondsInDay;
 const REGULAR_RETENTION_MS = 400 * millisecondsInDay;
 
 export function findNameHistory(reader: RowReader, name: string): ShoppingName | undefined {
-  return reader.find('shopping_names', { name_key: getNameKey(name) })[0];
+  return listMatchingKeys(name).flatMap((key) => reader.find('shopping_names', { name_key: key }))[0];
 }
 
 interface NameUse {

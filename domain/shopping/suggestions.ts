@@ -2,6 +2,7 @@ import { orderBy } from 'es-toolkit';
 
 import { foldText } from '../input/text';
 import { isLive } from '../sync/row';
+import { listMatchingKeys } from './nameMatching';
 import type { ShoppingItem, ShoppingName } from './types';
 
 const SUGGESTION_COUNT = 5;
@@ -23,11 +24,12 @@ function toSearchText(text: string): string {
 export function listSuggestions(rankedNames: ShoppingName[], items: ShoppingItem[], typedName: string): string[] {
   const listedItems = items.filter((item) => isLive(item) && !(item.done && typedName));
   const listedKeys = new Set(listedItems.map((item) => item.match_key));
+  const isListed = (name: string) => listMatchingKeys(name).some((key) => listedKeys.has(key));
   const query = toSearchText(typedName);
   const suggestions: string[] = [];
-  for (const { name, name_key } of rankedNames) {
+  for (const { name } of rankedNames) {
     if (suggestions.length === SUGGESTION_COUNT) break;
-    if (!listedKeys.has(name_key) && toSearchText(name).includes(query)) suggestions.push(name);
+    if (toSearchText(name).includes(query) && !isListed(name)) suggestions.push(name);
   }
   return suggestions;
 }
