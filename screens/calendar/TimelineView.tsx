@@ -1,6 +1,5 @@
-import { minutesInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ScrollView } from 'react-native';
 
@@ -8,8 +7,7 @@ import { AppText } from '../../components/AppText';
 import { MIN_TOUCH_SIZE, spacing, type Colors } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatHour } from '../../lib/calendars/formatEvents';
-import { getLocalDate } from '../../lib/calendars/localDates';
-import { getMinuteOfDay } from '../../lib/calendars/timelineLayout';
+import { getDayStartingHour, getWeekStartingHour } from '../../lib/calendars/startingHour';
 import { AllDayRow } from './AllDayRow';
 import { DateGrid } from './DateGrid';
 import { DayColumn } from './DayColumn';
@@ -23,11 +21,8 @@ import {
 import type { CalendarViewProps } from './viewProps';
 
 const HOURS = range(24);
-const MORNING_HOUR = 8;
 /** In the day view half an hour is a full touch target. */
 const HOUR_HEIGHTS = { day: 2 * MIN_TOUCH_SIZE, week: MIN_TOUCH_SIZE };
-/** How many whole hours before the current one a view opens at. */
-const PAST_HOUR_COUNTS = { day: 0, week: 1 };
 
 /** The hours of one day or of a week. */
 export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view: 'day' | 'week' }) {
@@ -42,11 +37,14 @@ export function TimelineView({ view, ...viewProps }: CalendarViewProps & { view:
   const columnWidth = useColumnWidth(dates.length);
 
   function scrollToStartingHour() {
-    const hour = dates.includes(getLocalDate(now))
-      ? Math.floor(getMinuteOfDay(now) / minutesInHour) - PAST_HOUR_COUNTS[view]
-      : MORNING_HOUR;
+    const hour = view === 'day' ? getDayStartingHour(entries, selectedDate, now) : getWeekStartingHour(dates, now);
     scrollViewRef.current?.scrollTo({ y: Math.max(0, hour * hourHeight - spacing.md), animated: false });
   }
+
+  const handleDayChange = useEffectEvent(scrollToStartingHour);
+  useEffect(() => {
+    if (view === 'day') handleDayChange();
+  }, [view, selectedDate]);
 
   return (
     <View style={styles.timeline}>

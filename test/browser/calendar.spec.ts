@@ -139,6 +139,27 @@ test('the day view opens at the now line, and a swipe moves to the next day', as
   await expect(phone.page.getByRole('heading', { name: 'Tue, Mar 2' })).toBeVisible();
 });
 
+test("the day view opens at today's next event if that is hours away", async ({ family, openPhone }) => {
+  await family.owner.applyOps([
+    buildEvent({ title: 'Early run', ...buildTimes('03-01 06:00', '07:00') }),
+    buildEventToday({ title: 'Dentist' }),
+  ]);
+  const phone = await openCalendar(openPhone, family.owner);
+  await expect(getEvents(phone, 'Dentist')).toBeVisible();
+  await phone.openTab('Day');
+
+  await expect(getEvents(phone, 'Dentist')).toBeInViewport({ ratio: 1 });
+});
+
+test('the day view scrolls to the first event of another day', async ({ family, openPhone }) => {
+  await family.owner.applyOps([buildEvent({ title: 'Choir', ...buildTimes('03-02 19:00', '20:00') })]);
+  const phone = await openCalendar(openPhone, family.owner);
+  await phone.openTab('Day');
+  await phone.getButton(/^Tuesday, March 2.*1 event/).click();
+
+  await expect(getEvents(phone, 'Choir')).toBeInViewport({ ratio: 1 });
+});
+
 test('a long press on the timeline starts an event at that hour', async ({ family, openPhone }) => {
   const phone = await openCalendar(openPhone, family.owner);
   await phone.openTab('Day');
