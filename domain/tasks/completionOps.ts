@@ -5,7 +5,7 @@ import { resolveAssigneeId } from '../households/members';
 import { isAdult } from '../households/roles';
 import type { OpDraft, OpPayload } from '../sync/protocol';
 import { createRow, mergeFields, overwriteFields } from '../sync/row';
-import { assertIdUnused, createIdQueries, requireRow, type RowQuery, type RowReader } from '../sync/rowStore';
+import { assertIdUnused, requireRow, type RowQuery, type RowReader } from '../sync/rowStore';
 import type { OpContext } from '../sync/tableRules';
 import { addMs, pickEarlier, pickLater } from '../time/timestamps';
 import { canChangeCompletion, canChangeStatus, canEditNote } from './permissions';
@@ -153,12 +153,11 @@ export function deleteCompletion(payload: OpPayload, context: OpContext): void {
     markLatestCompletion(store, reverted, store.find('task_completions', { task_id: task.id }), stamp);
 }
 
-/** Leaves out the assignee, who is usually the actor. Planning a reminder for anyone else costs a second read. */
 export function listCompletionQueries({ op, payload }: OpDraft): RowQuery[] {
   const fields = op === 'insert' ? occurrenceSchema.safeParse(payload).data : undefined;
   if (!fields) return [];
   return [
-    ...createIdQueries('members', [payload.completed_by]),
+    { table: 'members', criteria: {} },
     { table: 'tasks', criteria: { id: fields.task_id } },
     { table: 'task_completions', criteria: buildLatestCriteria(fields.task_id) },
     { table: 'task_completions', criteria: buildOccurrenceCriteria(fields.task_id, fields.occurrence_due_at) },
