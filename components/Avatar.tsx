@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { radii } from '../constants/theme';
@@ -9,16 +10,18 @@ interface AvatarProps {
   size?: number;
 }
 
-/** A disc with the member's initial. Decorative: the name must also appear as text or in a label. */
+/** The household's initials by display name. */
+export const InitialsContext = createContext(new Map<string, string>());
+
+/** A disc with the member's initials. Decorative: the name must also appear as text or in a label. */
 export function Avatar({ member, size = 34 }: AvatarProps) {
-  const [initial = ''] = member.display_name;
+  const [firstLetter = ''] = member.display_name;
+  const initials = useContext(InitialsContext).get(member.display_name) ?? firstLetter.toUpperCase();
+  const fontSize = size * (initials.length > 1 ? 0.42 : 0.5);
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: member.color }]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.initial, { fontSize: size / 2, color: pickTextColor(member.color) }]}
-      >
-        {initial.toUpperCase()}
+      <Text allowFontScaling={false} style={[styles.initials, { fontSize, color: pickTextColor(member.color) }]}>
+        {initials}
       </Text>
     </View>
   );
@@ -32,5 +35,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: '#ffffff99',
   },
-  initial: { fontWeight: '700' },
+  initials: { fontWeight: '700' },
 });

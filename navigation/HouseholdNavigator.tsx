@@ -7,14 +7,17 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
+import { InitialsContext } from '../components/Avatar';
 import { useIsMotionReduced } from '../components/useIsMotionReduced';
 import { TickEffectsProvider } from '../contexts/TickEffectsContext';
 import { useHouseholdSession } from '../contexts/HouseholdContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useDeviceCalendarLifecycle } from '../hooks/useDeviceCalendars';
+import { useMembers } from '../hooks/useHousehold';
 import type { LinkedValue } from '../hooks/useLinkedValue';
 import { useRowSelector } from '../hooks/useRows';
 import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
+import { assignInitials } from '../lib/format/initials';
 import FirstSyncScreen from '../screens/onboarding/FirstSyncScreen';
 import { ReminderEffects } from './ReminderEffects';
 import { rootStack } from './routes';
@@ -39,6 +42,8 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [colors, isDark]);
+  const members = useMembers();
+  const initialsByName = useMemo(() => assignInitials(members.map((member) => member.display_name)), [members]);
 
   useDeviceCalendarLifecycle();
   useEffect(() => {
@@ -50,12 +55,14 @@ function LoadedHousehold({ recipeLink: { value: recipeUrl, clearValue: clearReci
 
   return (
     <TickEffectsProvider>
-      <Navigation
-        ref={navigationRef}
-        onReady={() => setIsReady(true)}
-        theme={navigationTheme}
-        documentTitle={{ enabled: false }}
-      />
+      <InitialsContext value={initialsByName}>
+        <Navigation
+          ref={navigationRef}
+          onReady={() => setIsReady(true)}
+          theme={navigationTheme}
+          documentTitle={{ enabled: false }}
+        />
+      </InitialsContext>
       {isReady && <ReminderEffects dispatch={(action) => navigationRef.dispatch(action)} />}
     </TickEffectsProvider>
   );

@@ -1,4 +1,4 @@
-import { buildCompletion, buildTask } from '../support/ops';
+import { buildCompletion, buildTask, buildUpdate } from '../support/ops';
 import { getTimeFromNow } from '../support/time';
 import { addChild, openMember, openRow, readPhoneStorage } from './support/accountFlows';
 import { expect, test } from './support/fixtures';
@@ -149,4 +149,12 @@ test('an adult renames the household and moves it to another time zone', async (
   await expect
     .poll(async () => (await family.owner.pull()).rows.households)
     .toMatchObject([{ name: 'Chez Nous', time_zone: 'Europe/Paris' }]);
+});
+
+test('members who share an initial have different avatars', async ({ family, openPhone }) => {
+  await family.adult.applyOps([buildUpdate('members', family.adult.memberId, { display_name: 'Oscar' })]);
+  const phone = await openPhone({ user: family.owner });
+  await phone.openTab('Calendar');
+
+  await expect(phone.page.getByRole('checkbox', { name: /^Show events for O/ })).toHaveText(['Ol', 'Os']);
 });
